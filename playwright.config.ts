@@ -1,0 +1,45 @@
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+const port = Number(process.env.PREVIEW_PORT ?? 8099);
+
+function findChromium(): string {
+  return (
+    process.env.CHROMIUM_PATH ??
+    execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim()
+  );
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+  },
+  projects: [
+    { name: 'walkthrough', testMatch: '*.spec.ts' },
+    ...(['light', 'dark'] as const).flatMap((colorScheme) =>
+      [
+        { width: 390, height: 844 },
+        { width: 320, height: 568 },
+      ].map((viewport) => ({
+        name: `screens-${colorScheme}-${viewport.width}`,
+        testMatch: '*.screens.ts',
+        use: { colorScheme, viewport, deviceScaleFactor: 1.5 },
+      })),
+    ),
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${port}`,
+    env: { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    url: `http://localhost:${port}`,
+    reuseExistingServer: !process.env.CI,
+    timeout: 240_000,
+  },
+});
