@@ -1,0 +1,137 @@
+/** Snaps an aimed position to placed points and to the corners and edges of tracked planes. */
+import { getSignedPlaneDistance, intersectRayWithPlane, type Plane } from '@/domain/geometry/plane';
+import { toRadians } from '@/domain/geometry/scalar';
+import {
+  addVectors,
+  getCrossProduct,
+  getDistance,
+  getDotProduct,
+  getMagnitude,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+  type Vec3,
+} from '@/domain/geometry/vec3';
+import type { TrackedPlane } from './arTypes';
+import { getClosestBoundaryPoints, isNearRegion } from './planeRegion';
+
+export type SnapKind = 'point' | 'corner' | 'edge';
+export type SnapResult = { position: Vec3; kind: SnapKind };
+export type SnapSources = { planes: TrackedPlane[]; placedPositions: Vec3[] };
+
+// The addend keeps exactly 20 mm inside the radius despite floating-point error.
+const SNAP_RADIUS_M = 0.02 + 1e-9;
+// A boundary rarely reaches the next surface, so planes intersect up to this far beyond theirs.
+const INTERSECTION_MARGIN_M = 0.15;
+// A plane this far behind the hit can still be the aimed surface, because depth is noisy.
+const DEPTH_TOLERANCE_M = 0.03;
+const MIN_PLANE_ANGLE_SINE = Math.sin(toRadians(30));
+// A boundary vertex that turns less than 45° only approximates a curve.
+const MAX_CORNER_TURN_COSINE = Math.cos(toRadians(45));
+
+// Best first. A boundary only outlines what has been observed, so it ranks below an intersection.
+const CANDIDATE_TYPES = {
+  placedPoint: { rank: 0, kind: 'point' },
+  intersectionCorner: { rank: 1, kind: 'corner' },
+  intersectionEdge: { rank: 2, kind: 'edge' },
+  boundaryCorner: { rank: 3, kind: 'corner' },
+  boundaryEdge: { rank: 4, kind: 'edge' },
+} as const;
+
+type Candidate = SnapResult & { rank: number; distanceM: number };
+
+function intersectThreePlanes(a: Plane, b: Plane, c: Plane): Vec3 | null {
+  const determinant = getDotProduct(a.normal, getCrossProduct(b.normal, c.normal));
+  if (Math.abs(determinant) < MIN_PLANE_ANGLE_SINE) return null;
+  const getTerm = (plane: Plane, next: Plane, last: Plane): Vec3 =>
+    scaleVector(
+      getCrossProduct(next.normal, last.normal),
+      getDotProduct(plane.origin, plane.normal) / determinant,
+    );
+  return addVectors(addVectors(getTerm(a, b, c), getTerm(b, c, a)), getTerm(c, a, b));
+}
+
+/** The closest point to `position` on the line where `a` and `b` meet. */
+function projectOntoIntersection(position: Vec3, a: Plane, b: Plane): Vec3 | null {
+  const direction = getCrossProduct(a.normal, b.normal);
+  if (getMagnitude(direction) < MIN_PLANE_ANGLE_SINE) return null;
+  return intersectThreePlanes(a, b, { origin: position, normal: normalizeVector(direction) });
+}
+
+function isBoundaryCorner(boundary: Vec3[], index: number): boolean {
+  const vertex = boundary[index];
+  const incoming = normalizeVector(
+    subtractVectors(vertex, boundary[(index + boundary.length - 1) % boundary.length]),
+  );
+  const outgoing = normalizeVector(
+    subtractVectors(boundary[(index + 1) % boundary.length], vertex),
+  );
+  return getDotProduct(incoming, outgoing) <= MAX_CORNER_TURN_COSINE;
+}
+
+function listCandidates(position: Vec3, { planes, placedPositions }: SnapSources): Candidate[] {
+  const candidates: Candidate[] = [];
+  function addCandidate(target: Vec3 | null, type: keyof typeof CANDIDATE_TYPES): void {
+    if (!target) return;
+    const distanceM = getDistance(position, target);
+    if (distanceM <= SNAP_RADIUS_M)
+      candidates.push({ position: target, distanceM, ...CANDIDATE_TYPES[type] });
+  }
+
+  for (const placedPosition of placedPositions) addCandidate(placedPosition, 'placedPoint');
+
+  const nearPlanes = planes.filter(
+    (plane) =>
+      Math.abs(getSignedPlaneDistance(position, plane)) <= SNAP_RADIUS_M &&
+      isNearRegion(position, plane, INTERSECTION_MARGIN_M),
+  );
+  nearPlanes.forEach((first, firstIndex) => {
+    nearPlanes.slice(firstIndex + 1).forEach((second, secondIndex, laterPlanes) => {
+      addCandidate(projectOntoIntersection(position, first, second), 'intersectionEdge');
+      for (const third of laterPlanes.slice(secondIndex + 1))
+        addCandidate(intersectThreePlanes(first, second, third), 'intersectionCorner');
+    });
+    first.boundary.forEach((vertex, index) => {
+      if (getDistance(position, vertex) <= SNAP_RADIUS_M && isBoundaryCorner(first.boundary, index))
+        addCandidate(vertex, 'boundaryCorner');
+    });
+    for (const edgePoint of getClosestBoundaryPoints(position, first))
+      addCandidate(edgePoint, 'boundaryEdge');
+  });
+  return candidates;
+}
+
+/**
+ * Where the aim ray passes each plane's region on its way to `aimPosition`. A ray that just misses
+ * a table's corner hits the floor far behind it, yet the user means the corner.
+ */
+function listRayPositions(aimPosition: Vec3, cameraPosition: Vec3, planes: TrackedPlane[]): Vec3[] {
+  const ray = {
+    origin: cameraPosition,
+    direction: normalizeVector(subtractVectors(aimPosition, cameraPosition)),
+  };
+  const maxDistanceM = getDistance(aimPosition, cameraPosition) + DEPTH_TOLERANCE_M;
+  const positions: Vec3[] = [];
+  for (const plane of planes) {
+    const position = intersectRayWithPlane(ray, plane);
+    if (
+      position &&
+      getDistance(position, cameraPosition) <= maxDistanceM &&
+      isNearRegion(position, plane, SNAP_RADIUS_M)
+    )
+      positions.push(position);
+  }
+  return positions;
+}
+
+/** The best target within 20 mm of the aim, or null. */
+export function findSnapTarget(
+  aimPosition: Vec3,
+  cameraPosition: Vec3,
+  sources: SnapSources,
+): SnapResult | null {
+  const [best] = [aimPosition, ...listRayPositions(aimPosition, cameraPosition, sources.planes)]
+    .flatMap((position) => listCandidates(position, sources))
+    .sort((a, b) => a.rank - b.rank || a.distanceM - b.distanceM);
+  return best ? { position: best.position, kind: best.kind } : null;
+}
