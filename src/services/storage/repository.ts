@@ -1,0 +1,57 @@
+/** Stored records and the files that they refer to. */
+import { draftSchema, type MeasurementDraft } from '@/domain/measurement/draft';
+import { measurementSchema, type Measurement } from '@/domain/measurement/measurement';
+import { projectSchema, type Project } from '@/domain/measurement/project';
+import type { FileStore } from './fileStore';
+import type { KeyValueStore } from './keyValueStore';
+import { createRecordCollection, type RecordCollection } from './recordCollection';
+import { createWriteQueue, type EnqueueWrite } from './writeQueue';
+
+export const FILE_DIRECTORIES = {
+  screenshots: 'screenshots',
+  models: 'models',
+  drafts: 'drafts',
+} as const;
+
+type FileDirectory = keyof typeof FILE_DIRECTORIES;
+
+export type Repository = {
+  enqueueWrite: EnqueueWrite;
+  measurements: RecordCollection<Measurement>;
+  projects: RecordCollection<Project>;
+  drafts: RecordCollection<MeasurementDraft>;
+  /** Copies `sourceUri` to `<directory>/<id>.<extension>` and resolves with that relative path. */
+  importFile(sourceUri: string, directory: FileDirectory, id: string): Promise<string>;
+  /** Never rejects: a file that is left behind is removed by `deleteOrphanFiles`. */
+  deleteFiles(relativePaths: string[]): Promise<void>;
+  deleteOrphanFiles(referencedPaths: Set<string>): Promise<void>;
+};
+
+export function createRepository(keyValueStore: KeyValueStore, fileStore: FileStore): Repository {
+  async function deleteFiles(relativePaths: string[]): Promise<void> {
+    await Promise.allSettled(
+      relativePaths.map((path) => fileStore.deleteFile(fileStore.resolveDocumentUri(path))),
+    );
+  }
+
+  return {
+    enqueueWrite: createWriteQueue(),
+    measurements: createRecordCollection(keyValueStore, 'truespan/measurement/', measurementSchema),
+    projects: createRecordCollection(keyValueStore, 'truespan/project/', projectSchema),
+    drafts: createRecordCollection(keyValueStore, 'truespan/draft/', draftSchema),
+    async importFile(sourceUri, directory, id) {
+      const extension = sourceUri.slice(sourceUri.lastIndexOf('.') + 1).toLowerCase();
+      const relativePath = `${FILE_DIRECTORIES[directory]}/${id}.${extension}`;
+      await fileStore.copyFile(sourceUri, fileStore.resolveDocumentUri(relativePath));
+      return relativePath;
+    },
+    deleteFiles,
+    async deleteOrphanFiles(referencedPaths) {
+      for (const directory of Object.values(FILE_DIRECTORIES)) {
+        const names = await fileStore.listNames(fileStore.resolveDocumentUri(directory));
+        const paths = names.map((name) => `${directory}/${name}`);
+        await deleteFiles(paths.filter((path) => !referencedPaths.has(path)));
+      }
+    },
+  };
+}
