@@ -1,0 +1,3 @@
+export function ArTorchButton(_props: { isTracking: boolean }): null {
+  return null;
+}

@@ -1,0 +1,47 @@
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
+import type { ToolId } from '@/config/routes';
+import { TOOL_CATALOGUE } from '@/config/tools';
+import { getToolAccess, type ToolAccess } from '@/domain/entitlement/access';
+import { selectCapabilities } from '@/store/capabilities';
+import { selectIsPro } from '@/store/entitlement/entitlementSlice';
+import { useAppSelector } from './storeHooks';
+import { usePaywall } from './usePaywall';
+import { useRootNavigation } from './useRootNavigation';
+
+type ToolLauncher = {
+  getAccess: (toolId: ToolId) => ToolAccess;
+  openTool: (toolId: ToolId) => void;
+  /** The tool whose "Not supported" explanation is open. */
+  unsupportedToolId: ToolId | null;
+  closeExplanation: () => void;
+};
+
+/** The only way into a tool's route, so the access rule cannot be bypassed. */
+export function useToolLauncher(): ToolLauncher {
+  const navigation = useRootNavigation();
+  const openPaywall = usePaywall();
+  const capabilities = useAppSelector(selectCapabilities);
+  const isPro = useAppSelector(selectIsPro);
+  const [unsupportedToolId, setUnsupportedToolId] = useState<ToolId | null>(null);
+
+  function getAccess(toolId: ToolId): ToolAccess {
+    return getToolAccess(TOOL_CATALOGUE[toolId], capabilities, isPro);
+  }
+
+  function openTool(toolId: ToolId): void {
+    const { name, params } = TOOL_CATALOGUE[toolId].route;
+    const navigateToTool = (): void => navigation.dispatch(CommonActions.navigate(name, params));
+    const access = getAccess(toolId);
+    if (access === 'available') navigateToTool();
+    else if (access === 'locked') openPaywall({ kind: 'tool', toolId }, navigateToTool);
+    else setUnsupportedToolId(toolId);
+  }
+
+  return {
+    getAccess,
+    openTool,
+    unsupportedToolId,
+    closeExplanation: () => setUnsupportedToolId(null),
+  };
+}

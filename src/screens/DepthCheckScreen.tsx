@@ -1,0 +1,3 @@
+export function DepthCheckScreen(): null {
+  return null;
+}

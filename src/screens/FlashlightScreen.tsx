@@ -1,0 +1,3 @@
+export function FlashlightScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HeightScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LevelCalibrationScreen(): null {
+  return null;
+}

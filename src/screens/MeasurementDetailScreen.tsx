@@ -1,0 +1,3 @@
+export function MeasurementDetailScreen(): null {
+  return null;
+}

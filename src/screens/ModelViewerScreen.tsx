@@ -1,0 +1,3 @@
+export function ModelViewerScreen(): null {
+  return null;
+}

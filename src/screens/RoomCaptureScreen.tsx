@@ -1,0 +1,3 @@
+export function RoomCaptureScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoomPlanScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RulerCalibrationScreen(): null {
+  return null;
+}

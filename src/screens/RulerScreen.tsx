@@ -1,0 +1,3 @@
+export function RulerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TvSizeScreen(): null {
+  return null;
+}
