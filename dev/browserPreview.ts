@@ -1,0 +1,33 @@
+/** What the simulator needs only in a browser. */
+import { TextInput } from 'react-native';
+import { walkPhone } from './roomView/walking';
+import type { SimulatedServices } from './simulatedServices';
+
+const STEP_M = 0.1;
+const WALK_KEYS: Record<string, [forwardM: number, rightM: number] | undefined> = {
+  w: [STEP_M, 0],
+  s: [-STEP_M, 0],
+  a: [0, -STEP_M],
+  d: [0, STEP_M],
+};
+
+declare global {
+  /** The simulated phone, for the browser console and the browser tests. */
+  var simulator: SimulatedServices;
+  /** A browser test defines this to change the phone before the app starts. */
+  var configureSimulator: ((services: SimulatedServices) => void) | undefined;
+}
+
+export function setUpBrowserPreview(services: SimulatedServices): void {
+  // The bottom sheet's input calls this React Native API, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  document.addEventListener('keydown', ({ key, target }) => {
+    const step = WALK_KEYS[key];
+    const isTyping = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+    if (step && !isTyping) walkPhone(services.ar.controls, ...step);
+  });
+
+  globalThis.simulator = services;
+  globalThis.configureSimulator?.(services);
+}

@@ -1,0 +1,54 @@
+/** The three.js scene of a simulated room. Lighting is baked into vertex colours. */
+import {
+  BufferGeometry,
+  Color,
+  DoubleSide,
+  Float32BufferAttribute,
+  Mesh,
+  MeshBasicMaterial,
+  Scene,
+  ShapeUtils,
+  Vector2,
+} from 'three';
+import { getPlaneAxes } from '@/domain/geometry/plane';
+import { getDotProduct, normalizeVector, type Vec3 } from '@/domain/geometry/vec3';
+import type { SimulatedRoom, Surface } from '@dev/simulation/roomGeometry';
+
+const LIGHT_DIRECTION = normalizeVector({ x: -0.35, y: 0.8, z: 0.5 });
+
+function triangulateSurface({ boundary, normal }: Surface): Vec3[] {
+  const { u, v } = getPlaneAxes(normal);
+  const outline = boundary.map(
+    (vertex) => new Vector2(getDotProduct(vertex, u), getDotProduct(vertex, v)),
+  );
+  return ShapeUtils.triangulateShape(outline, [])
+    .flat()
+    .map((index) => boundary[index]);
+}
+
+function getBrightness(vertex: Vec3, normal: Vec3, ceilingM: number): number {
+  const diffuse = 0.76 + 0.24 * getDotProduct(normal, LIGHT_DIRECTION);
+  const floorShadow = normal.y === 0 ? 0.78 + (0.3 * vertex.y) / ceilingM : 1;
+  return diffuse * floorShadow;
+}
+
+export function createRoomScene(room: SimulatedRoom): Scene {
+  const positions: number[] = [];
+  const colors: number[] = [];
+  for (const surface of room.surfaces) {
+    for (const vertex of triangulateSurface(surface)) {
+      positions.push(vertex.x, vertex.y, vertex.z);
+      colors.push(
+        ...new Color(surface.color)
+          .multiplyScalar(getBrightness(vertex, surface.normal, room.ceilingM))
+          .toArray(),
+      );
+    }
+  }
+  const geometry = new BufferGeometry();
+  geometry.setAttribute('position', new Float32BufferAttribute(positions, 3));
+  geometry.setAttribute('color', new Float32BufferAttribute(colors, 3));
+  return new Scene().add(
+    new Mesh(geometry, new MeshBasicMaterial({ vertexColors: true, side: DoubleSide })),
+  );
+}

@@ -1,0 +1,60 @@
+import { LANDMARKS } from '@dev/simulation/landmarks';
+import { test } from './preview';
+
+test('Tape', async ({ preview }) => {
+  await preview.launch();
+  await preview.capture('tools');
+  await preview.openArTool('Tape');
+  await preview.capture('tape-ready');
+  await preview.press('Chain', 'switch');
+  await preview.addPointsAt([
+    LANDMARKS.deskBackRight,
+    LANDMARKS.deskBackLeft,
+    LANDMARKS.deskFrontLeft,
+  ]);
+  await preview.aimAt(LANDMARKS.deskFrontRight);
+  await preview.capture('tape-chain');
+  await preview.press('Back');
+  await preview.capture('tape-leave');
+  await preview.press('Keep measuring');
+  await preview.aimAt(LANDMARKS.deskCenter);
+  await preview.press('Save');
+  await preview.capture('save-sheet');
+  await preview.fill('Name', 'Desk');
+  await preview.page.evaluate(() => simulator.storageFaults.failingKind.set('write'));
+  await preview.press('Save');
+  await preview.capture('save-sheet-failed');
+  await preview.press('Cancel');
+  await preview.page.evaluate(() => simulator.ar.controls.condition.set('tooDark'));
+  await preview.capture('tape-tracking-lost');
+  await preview.page.reload();
+  await preview.expectText('Unsaved measurement');
+  await preview.capture('tools-unsaved-draft');
+});
+
+test('Tape before the permission prompt and after a refusal', async ({ preview }) => {
+  await preview.launch(({ permissions }) => {
+    permissions.cameraStatus.set('undetermined');
+    permissions.promptAnswer.set('denied');
+  });
+  await preview.press('Tape');
+  await preview.capture('camera-request');
+  await preview.press('Continue');
+  await preview.capture('camera-denied');
+});
+
+test('Tape when the camera does not start', async ({ preview }) => {
+  await preview.launch(({ ar }) => ar.controls.condition.set('unresponsive'));
+  await preview.press('Tape');
+  await preview.capture('tape-searching');
+  await preview.page.getByText('The camera did not start').waitFor({ timeout: 60_000 });
+  await preview.capture('tape-timeout');
+});
+
+test('Tools without depth sensing', async ({ preview }) => {
+  await preview.launch(({ ar }) => ar.controls.hardware.set('androidDepth'));
+  await preview.page.getByRole('button', { name: '3D scanner' }).scrollIntoViewIfNeeded();
+  await preview.capture('tools-unsupported');
+  await preview.press('3D room');
+  await preview.capture('tools-unsupported-explanation');
+});
