@@ -1,0 +1,37 @@
+/** Builds a room plan from its outline, and the measurement values that follow from a plan. */
+import { getSideLengths, getSignedArea, type FloorPoint } from '@/domain/geometry/floorPoint';
+import { getSum } from '@/domain/geometry/scalar';
+import { createMeasurementValues, type MeasurementValues } from '@/domain/measurement/measurement';
+import type { QuantityAssumptions, RoomPlan } from './roomPlan';
+
+const DEFAULT_ASSUMPTIONS: QuantityAssumptions = {
+  paintCoatCount: 2,
+  paintCoverageM2PerLitre: 10,
+  flooringExtraPercent: 10,
+};
+
+export function createRoomPlan(corners: FloorPoint[], ceilingMm: number | null): RoomPlan {
+  return {
+    corners,
+    ceilingMm,
+    floorAreaMm2: Math.abs(getSignedArea(corners)),
+    openings: [],
+    assumptions: DEFAULT_ASSUMPTIONS,
+  };
+}
+
+/** `fields` holds what the plan does not determine, such as `points` and `scan`. */
+export function createRoomValues(
+  type: 'room' | 'scan',
+  roomPlan: RoomPlan,
+  fields: Partial<MeasurementValues> = {},
+): MeasurementValues {
+  const valuesMm = getSideLengths(roomPlan.corners);
+  return createMeasurementValues(type, {
+    ...fields,
+    valuesMm,
+    totalMm: getSum(valuesMm),
+    areaMm2: roomPlan.floorAreaMm2,
+    roomPlan,
+  });
+}

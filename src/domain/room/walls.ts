@@ -1,0 +1,41 @@
+/** The walls of a closed outline and the position of openings on them, in millimetres. */
+import { getFloorDistance, getSignedArea, type FloorPoint } from '@/domain/geometry/floorPoint';
+import { offsetFloorPoint } from '@/domain/geometry/floorVector';
+import type { WallOpening } from './roomPlan';
+
+/** The inner face of a wall. `direction` and `outwardNormal` are unit vectors. */
+export type Wall = {
+  start: FloorPoint;
+  end: FloorPoint;
+  lengthMm: number;
+  direction: FloorPoint;
+  outwardNormal: FloorPoint;
+};
+
+/** Wall `i` runs from corner `i` to corner `i + 1`. Either winding is accepted. */
+export function getWalls(corners: FloorPoint[]): Wall[] {
+  const windingSign = getSignedArea(corners) < 0 ? -1 : 1;
+  return corners.map((start, index) => {
+    const end = corners[(index + 1) % corners.length];
+    const lengthMm = getFloorDistance(start, end);
+    const direction =
+      lengthMm === 0
+        ? { x: 1, z: 0 }
+        : { x: (end.x - start.x) / lengthMm, z: (end.z - start.z) / lengthMm };
+    const outwardNormal = { x: direction.z * windingSign, z: -direction.x * windingSign };
+    return { start, end, lengthMm, direction, outwardNormal };
+  });
+}
+
+/** The point `alongMm` from the start of `wall` and `outwardMm` beyond its inner face. */
+export function getWallPoint(wall: Wall, alongMm: number, outwardMm = 0): FloorPoint {
+  const facePoint = offsetFloorPoint(wall.start, wall.direction, alongMm);
+  return offsetFloorPoint(facePoint, wall.outwardNormal, outwardMm);
+}
+
+/** The openings of wall `wallIndex`, ordered from its start. */
+export function getWallOpenings(openings: WallOpening[], wallIndex: number): WallOpening[] {
+  return openings
+    .filter((opening) => opening.wallIndex === wallIndex)
+    .sort((a, b) => a.offsetMm - b.offsetMm);
+}
