@@ -2,16 +2,17 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { Project } from '@/domain/measurement/project';
 import type { RootState } from '@/store/storeTypes';
+import type { PendingDeletion } from './librarySlice';
 
 /** Newest first, without pending deletions. */
 export const selectMeasurements = createSelector(
   [
     (state: RootState) => state.library.measurements,
-    (state: RootState) => state.library.pendingDeletionIds,
+    (state: RootState) => state.library.pendingDeletions,
   ],
-  (measurements, pendingDeletionIds): Measurement[] =>
+  (measurements, pendingDeletions): Measurement[] =>
     Object.values(measurements)
-      .filter(({ id }) => !pendingDeletionIds.includes(id))
+      .filter(({ id }) => !pendingDeletions.some(({ measurementId }) => measurementId === id))
       .sort((a, b) => b.createdAt - a.createdAt),
 );
 
@@ -21,8 +22,20 @@ export const selectProjects = createSelector(
   (projects): Project[] => Object.values(projects).sort((a, b) => b.createdAt - a.createdAt),
 );
 
+/** The deleted measurements whose Undo is still on offer, oldest deletion first. */
+export const selectUndoableMeasurements = createSelector(
+  [
+    (state: RootState) => state.library.measurements,
+    (state: RootState) => state.library.pendingDeletions,
+  ],
+  (measurements, pendingDeletions): Measurement[] =>
+    pendingDeletions
+      .filter(({ isUndoable }) => isUndoable)
+      .map(({ measurementId }) => measurements[measurementId]),
+);
+
 export function selectSavedCount({ library }: RootState): number {
-  return Object.keys(library.measurements).length - library.pendingDeletionIds.length;
+  return Object.keys(library.measurements).length - library.pendingDeletions.length;
 }
 
 export function selectMeasurement(
@@ -30,4 +43,11 @@ export function selectMeasurement(
   measurementId: string,
 ): Measurement | undefined {
   return state.library.measurements[measurementId];
+}
+
+export function selectPendingDeletion(
+  state: RootState,
+  measurementId: string,
+): PendingDeletion | undefined {
+  return state.library.pendingDeletions.find((pending) => pending.measurementId === measurementId);
 }

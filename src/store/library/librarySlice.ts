@@ -3,14 +3,22 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { Project } from '@/domain/measurement/project';
 
+/** A measurement that is hidden but still stored. */
+export type PendingDeletion = {
+  measurementId: string;
+  /** Distinguishes this deletion from an earlier one of the same measurement that was undone. */
+  requestId: string;
+  isUndoable: boolean;
+};
+
 type LibraryState = {
   status: 'idle' | 'loading' | 'ready' | 'failed';
   measurements: Record<string, Measurement>;
   projects: Record<string, Project>;
   /** Identifiers of stored measurements and projects that this version cannot read. */
   unreadableIds: string[];
-  /** Measurements that are hidden but still stored while their Undo is on offer, oldest first. */
-  pendingDeletionIds: string[];
+  /** Oldest first. */
+  pendingDeletions: PendingDeletion[];
 };
 
 type LibraryRecords = { measurements?: Measurement[]; projects?: Project[] };
@@ -20,7 +28,7 @@ const initialState: LibraryState = {
   measurements: {},
   projects: {},
   unreadableIds: [],
-  pendingDeletionIds: [],
+  pendingDeletions: [],
 };
 
 function storeRecords(
@@ -29,6 +37,12 @@ function storeRecords(
 ): void {
   for (const measurement of measurements) state.measurements[measurement.id] = measurement;
   for (const project of projects) state.projects[project.id] = project;
+}
+
+function removePendingDeletions(state: LibraryState, measurementIds: string[]): void {
+  state.pendingDeletions = state.pendingDeletions.filter(
+    ({ measurementId }) => !measurementIds.includes(measurementId),
+  );
 }
 
 export const librarySlice = createSlice({
@@ -49,15 +63,19 @@ export const librarySlice = createSlice({
     recordsWritten(state, { payload }: PayloadAction<LibraryRecords>) {
       storeRecords(state, payload);
     },
-    deletionScheduled(state, { payload: measurementId }: PayloadAction<string>) {
-      state.pendingDeletionIds.push(measurementId);
+    deletionScheduled(state, { payload }: PayloadAction<Omit<PendingDeletion, 'isUndoable'>>) {
+      state.pendingDeletions.push({ ...payload, isUndoable: true });
+    },
+    undoWindowExpired(state, { payload: requestId }: PayloadAction<string>) {
+      const deletion = state.pendingDeletions.find((pending) => pending.requestId === requestId);
+      if (deletion) deletion.isUndoable = false;
     },
     deletionCancelled(state, { payload: measurementId }: PayloadAction<string>) {
-      state.pendingDeletionIds = state.pendingDeletionIds.filter((id) => id !== measurementId);
+      removePendingDeletions(state, [measurementId]);
     },
-    measurementRemoved(state, { payload: measurementId }: PayloadAction<string>) {
-      delete state.measurements[measurementId];
-      state.pendingDeletionIds = state.pendingDeletionIds.filter((id) => id !== measurementId);
+    measurementsRemoved(state, { payload: measurementIds }: PayloadAction<string[]>) {
+      for (const measurementId of measurementIds) delete state.measurements[measurementId];
+      removePendingDeletions(state, measurementIds);
     },
     projectRemoved(state, { payload: projectId }: PayloadAction<string>) {
       delete state.projects[projectId];
@@ -71,7 +89,8 @@ export const {
   libraryLoaded,
   recordsWritten,
   deletionScheduled,
+  undoWindowExpired,
   deletionCancelled,
-  measurementRemoved,
+  measurementsRemoved,
   projectRemoved,
 } = librarySlice.actions;

@@ -6,6 +6,7 @@ import {
 } from '@/domain/measurement/measurement';
 import { normalizeText } from '@/domain/measurement/textRules';
 import type { AppThunk } from '@/store/storeTypes';
+import { getNextUpdatedAt } from './getNextUpdatedAt';
 import { selectMeasurement } from './librarySelectors';
 import { recordsWritten } from './librarySlice';
 import { runLibraryTask } from './loadLibrary';
@@ -27,8 +28,7 @@ export function updateMeasurement(
       name: normalizeText(name),
       note: normalizeText(note),
       projectId,
-      // Restore compares updatedAt, so it must increase even after a clock rollback.
-      updatedAt: Math.max(Date.now(), current.updatedAt + 1),
+      updatedAt: getNextUpdatedAt(current),
     };
     await repository.measurements.write(measurement);
     dispatch(recordsWritten({ measurements: [measurement] }));

@@ -1,6 +1,7 @@
 import type { Project } from '@/domain/measurement/project';
 import { normalizeText, validateProjectName } from '@/domain/measurement/textRules';
 import type { AppThunk } from '@/store/storeTypes';
+import { getNextUpdatedAt } from './getNextUpdatedAt';
 import { selectProjects } from './librarySelectors';
 import { recordsWritten } from './librarySlice';
 import { runLibraryTask } from './loadLibrary';
@@ -15,9 +16,10 @@ export function writeProject(id: string, name: string): AppThunk<Promise<string 
     const nameError = validateProjectName(name, otherProjects);
     if (nameError) return nameError;
 
-    const nowMs = Date.now();
-    const createdAt = getState().library.projects[id]?.createdAt ?? nowMs;
-    const project: Project = { id, name: normalizeText(name), createdAt, updatedAt: nowMs };
+    const current: Project | undefined = getState().library.projects[id];
+    const updatedAt = current ? getNextUpdatedAt(current) : Date.now();
+    const createdAt = current?.createdAt ?? updatedAt;
+    const project: Project = { id, name: normalizeText(name), createdAt, updatedAt };
     await repository.projects.write(project);
     dispatch(recordsWritten({ projects: [project] }));
     return null;
