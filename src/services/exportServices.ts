@@ -7,9 +7,11 @@ export interface ImageCaptureService {
   captureView(viewRef: RefObject<View | null>): Promise<string>;
 }
 
+export type SharedFile = { uri: string; mimeType: string; title: string };
+
 export interface ShareService {
   /** Also resolves when the user dismisses the share sheet. */
-  shareFile(file: { uri: string; mimeType: string; title: string }): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
 }
 
 export interface PdfService {

@@ -1,10 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getRemainingExportCount } from '@/domain/entitlement/access';
 import {
   getMonthExportCount,
   getMonthKey,
   type ExportUsage,
 } from '@/domain/entitlement/exportUsage';
+import { selectIsPro } from './entitlement/entitlementSlice';
 import { preferencesLoaded } from './preferenceActions';
+import type { RootState } from './storeTypes';
 
 const initialState: ExportUsage = { month: '', exportCount: 0 };
 
@@ -22,3 +25,11 @@ export const exportUsageSlice = createSlice({
 });
 
 export const { exportCounted } = exportUsageSlice.actions;
+
+/** Infinity with PRO. */
+export function selectRemainingExportCount(state: RootState): number {
+  return getRemainingExportCount(
+    getMonthExportCount(state.exportUsage, Date.now()),
+    selectIsPro(state),
+  );
+}
