@@ -1,6 +1,11 @@
 /** The walls of a closed outline and the position of openings on them, in millimetres. */
 import { getFloorDistance, getSignedArea, type FloorPoint } from '@/domain/geometry/floorPoint';
-import { offsetFloorPoint } from '@/domain/geometry/floorVector';
+import {
+  getFloorDotProduct,
+  offsetFloorPoint,
+  subtractFloorPoints,
+} from '@/domain/geometry/floorVector';
+import { clampNumber } from '@/domain/geometry/scalar';
 import type { WallOpening } from './roomPlan';
 
 /** The inner face of a wall. `direction` and `outwardNormal` are unit vectors. */
@@ -38,4 +43,14 @@ export function getWallOpenings(openings: WallOpening[], wallIndex: number): Wal
   return openings
     .filter((opening) => opening.wallIndex === wallIndex)
     .sort((a, b) => a.offsetMm - b.offsetMm);
+}
+
+/** How far from the start of `wall` its nearest point to `point` lies. */
+export function projectOntoWall(wall: Wall, point: FloorPoint): number {
+  const alongMm = getFloorDotProduct(subtractFloorPoints(point, wall.start), wall.direction);
+  return clampNumber(alongMm, 0, wall.lengthMm);
+}
+
+export function getDistanceToWallMm(wall: Wall, point: FloorPoint): number {
+  return getFloorDistance(point, getWallPoint(wall, projectOntoWall(wall, point)));
 }
