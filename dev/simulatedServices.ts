@@ -1,8 +1,10 @@
 /** Assembles every fake into the services of one simulated phone. */
 import type { ComponentType } from 'react';
+import type { GlCaptureService } from '@/services/glCaptureService';
 import { createControl, type Control } from './control';
 import { createFakeArService, type FakeArService, type RoomViewProps } from './fakeArService';
 import { createFakeExportServices, type FakeExportServices } from './fakeExportServices';
+import { createFakeGlCaptureService } from './fakeGlCaptureService';
 import { createFakePurchaseService, type FakePurchaseService } from './fakePurchaseService';
 import { createFakeSensorServices, type FakeSensorServices } from './fakeSensorServices';
 import {
@@ -23,6 +25,7 @@ export type SimulatedServices = FakeExportServices &
   FakeSensorServices & {
     ar: FakeArService;
     fileStore: FakeFileStore;
+    glCapture: GlCaptureService;
     haptics: FakeHapticsService;
     keyValueStore: FakeKeyValueStore;
     network: FakeNetworkService;
@@ -52,6 +55,7 @@ export function createSimulatedServices({
     ...createFakeSensorServices(noise),
     ar: createFakeArService(createArControls(noise), fileStore, RoomView),
     fileStore,
+    glCapture: createFakeGlCaptureService(fileStore),
     haptics: createFakeHapticsService(),
     keyValueStore: createFakeKeyValueStore(storageFaults, entries),
     network: createFakeNetworkService(),

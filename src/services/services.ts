@@ -14,6 +14,7 @@ import type {
   PhotoLibraryService,
   ShareService,
 } from './exportServices';
+import type { GlCaptureService } from './glCaptureService';
 import type { PurchaseService } from './purchaseService';
 import type { FileStore } from './storage/fileStore';
 import type { KeyValueStore } from './storage/keyValueStore';
@@ -24,6 +25,7 @@ export type Services = {
   display: DisplayService;
   documentPicker: DocumentPickerService;
   fileStore: FileStore;
+  glCapture: GlCaptureService;
   haptics: HapticsService;
   imageCapture: ImageCaptureService;
   keyValueStore: KeyValueStore;
