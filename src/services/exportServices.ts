@@ -14,9 +14,12 @@ export interface ShareService {
   shareFile(file: SharedFile): Promise<void>;
 }
 
+/** Sizes are in points (1/72 in). `marginPt` repeats the `@page` margin of `html`, for iOS. */
+export type PdfPage = { html: string; widthPt: number; heightPt: number; marginPt?: number };
+
 export interface PdfService {
-  /** Resolves with the URI of a temporary PDF. Page sizes are in points (1/72 in). */
-  renderPdf(page: { html: string; widthPt: number; heightPt: number }): Promise<string>;
+  /** Resolves with the URI of a temporary PDF. */
+  renderPdf(page: PdfPage): Promise<string>;
 }
 
 export interface PhotoLibraryService {
