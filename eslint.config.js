@@ -73,7 +73,8 @@ const COLOR_LITERAL = {
 function restrictImports(directory, forbiddenPatterns) {
   return {
     files: [`src/${directory}/**`],
-    ignores: ['**/__tests__/**'],
+    // version.ts reads package.json, which is outside src.
+    ignores: ['**/__tests__/**', 'src/config/version.ts'],
     rules: {
       'no-restricted-imports': [
         'error',

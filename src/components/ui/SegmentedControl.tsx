@@ -18,6 +18,8 @@ type Props<Value> = {
   options: readonly SegmentOption<Value>[];
   selectedValue: Value;
   onChange: (value: Value) => void;
+  /** Narrows the padding, for a control that shares a bar on a small phone. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -28,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   selectedValue,
   onChange,
+  isDense = false,
   style,
 }: Props<Value>): ReactElement {
   const palette = usePalette();
@@ -46,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isDense && styles.denseSegment]}
           >
             {isSelected && <View style={[styles.thumb, { backgroundColor: palette.raisedFill }]} />}
             <ThemedText
@@ -74,6 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  denseSegment: { flexShrink: 1, paddingHorizontal: SPACING_SCALE.xs },
   thumb: {
     position: 'absolute',
     inset: THUMB_INSET,
