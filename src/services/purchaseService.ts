@@ -1,29 +1,16 @@
 /** Store billing. A call rejects when the store is unreachable. */
 import type { Entitlement } from '@/domain/entitlement/entitlement';
+import type { SubscriptionOffer, SubscriptionPlan } from '@/domain/entitlement/subscriptionPlan';
 import type { Unsubscribe } from './deviceServices';
 
-export type BillingPeriod = { unit: 'day' | 'week' | 'month' | 'year'; count: number };
-
-export type SubscriptionPlan = {
-  id: string;
-  localizedPrice: string;
-  period: BillingPeriod;
-  /** Null when there is no trial, or the user is not eligible for it. */
-  trialPeriod: BillingPeriod | null;
-};
-
-export type SubscriptionOffer = {
-  productId: string;
-  localizedPrice: string;
-  period: BillingPeriod;
-};
-
+/** A `pending` purchase awaits approval or payment, and completes through `onEntitlementChange`. */
 export type PurchaseResult = 'purchased' | 'pending' | 'cancelled' | 'failed';
 
 export interface PurchaseService {
   getPlans(): Promise<SubscriptionPlan[]>;
   getActiveOffer(): Promise<SubscriptionOffer | null>;
   purchase(productId: string): Promise<PurchaseResult>;
+  /** Resolves with the entitlements that grant PRO. It can prompt for store credentials. */
   restore(): Promise<Entitlement[]>;
   getEntitlement(): Promise<Entitlement>;
   onEntitlementChange(listener: (entitlement: Entitlement) => void): Unsubscribe;

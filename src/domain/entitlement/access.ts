@@ -14,11 +14,16 @@ export type DeviceCapabilities = { hasAr: boolean; depth: DepthSupport; hasTorch
 
 export type ToolAccess = 'available' | 'locked' | 'unsupported' | 'hidden';
 
+/** The time at which cached PRO access ends unless the store confirms it again. */
+export function getVerificationDeadlineMs({ lastVerifiedAt }: CachedEntitlement): number {
+  return lastVerifiedAt + OFFLINE_VALIDITY_MS;
+}
+
 /** `expiresAt` is ignored because a renewal cannot be observed offline. */
 export function hasProAccess(entitlement: CachedEntitlement | null, nowMs: number): boolean {
   if (!entitlement?.isPro) return false;
-  const ageMs = nowMs - entitlement.lastVerifiedAt;
-  return ageMs >= -CLOCK_ROLLBACK_TOLERANCE_MS && ageMs < OFFLINE_VALIDITY_MS;
+  const earliestMs = entitlement.lastVerifiedAt - CLOCK_ROLLBACK_TOLERANCE_MS;
+  return nowMs >= earliestMs && nowMs < getVerificationDeadlineMs(entitlement);
 }
 
 export function meetsRequirement(

@@ -1,19 +1,35 @@
 import { useEffect } from 'react';
-import type { Entitlement } from '@/domain/entitlement/entitlement';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { getVerificationDeadlineMs, hasProAccess } from '@/domain/entitlement/access';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useServices } from '@/hooks/useServices';
-import { entitlementVerified } from '@/store/entitlement/entitlementSlice';
+import { selectCachedEntitlement } from '@/store/entitlement/entitlementSlice';
+import { receiveEntitlement, verifyEntitlement } from '@/store/entitlement/verifyEntitlement';
+import { useReconnectionEffect } from './useReconnectionEffect';
 
-/** Keeps the cached entitlement in step with the store. */
+/** Verifies the entitlement at launch, on foreground, on reconnection and when the cache lapses. */
 export function useEntitlementSync(): void {
   const dispatch = useAppDispatch();
   const { purchases } = useServices();
+  const cached = useAppSelector(selectCachedEntitlement);
+  const nowMs = useAppSelector((state) => state.entitlement.nowMs);
 
   useEffect(() => {
-    function applyEntitlement(entitlement: Entitlement): void {
-      dispatch(entitlementVerified({ ...entitlement, lastVerifiedAt: Date.now() }));
-    }
-    purchases.getEntitlement().then(applyEntitlement, () => undefined);
-    return purchases.onEntitlementChange(applyEntitlement);
+    void dispatch(verifyEntitlement());
+    return purchases.onEntitlementChange(
+      (entitlement) => void dispatch(receiveEntitlement(entitlement)),
+    );
   }, [dispatch, purchases]);
+
+  useForegroundEffect(() => void dispatch(verifyEntitlement()));
+  useReconnectionEffect(() => void dispatch(verifyEntitlement()));
+
+  useEffect(() => {
+    if (!cached || !hasProAccess(cached, nowMs)) return;
+    const timer = setTimeout(
+      () => void dispatch(verifyEntitlement()),
+      getVerificationDeadlineMs(cached) - nowMs,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, cached, nowMs]);
 }
