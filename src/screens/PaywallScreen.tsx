@@ -1,3 +1,78 @@
-export function PaywallScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BenefitList } from '@/components/pro/BenefitList';
+import { PaywallCheckout } from '@/components/pro/PaywallCheckout';
+import { PaywallHeader } from '@/components/pro/PaywallHeader';
+import { PaywallLinks } from '@/components/pro/PaywallLinks';
+import { PlanList } from '@/components/pro/PlanList';
+import { SubscriptionStatusRow } from '@/components/pro/SubscriptionStatusRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { ThemedText } from '@/components/ui/ThemedText';
+import type { RootScreenProps } from '@/config/routes';
+import { describePaywallReason } from '@/domain/entitlement/paywallContent';
+import { usePaywallScreen } from '@/hooks/entitlement/usePaywallScreen';
+import { usePalette } from '@/hooks/usePalette';
+import { SPACING_SCALE } from '@/theme/tokens';
+
+// Window heights, in units of the text scale, below which the fixed parts would crowd out the plans.
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+const MIN_PINNED_CHECKOUT_HEIGHT = 520;
+
+export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactElement {
+  const { reason } = route.params;
+  const paywall = usePaywallScreen(reason);
+  const { subscription } = paywall;
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
+  const isCheckoutPinned = height / fontScale >= MIN_PINNED_CHECKOUT_HEIGHT;
+
+  return (
+    <View style={[styles.screen, { backgroundColor: palette.page, paddingBottom: insets.bottom }]}>
+      <PaywallHeader
+        message={subscription.isPro ? 'Thank you for subscribing.' : describePaywallReason(reason)}
+        isCompact={isCompact}
+        onClose={paywall.close}
+      />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <BenefitList benefits={paywall.benefits} />
+        {subscription.status !== 'none' && (
+          <RowGroup>
+            <SubscriptionStatusRow {...subscription} />
+          </RowGroup>
+        )}
+        {!subscription.isPro && (
+          <>
+            <PlanList paywall={paywall} />
+            <ThemedText variant="caption" color="textMuted" isCentered>
+              Measuring and levelling stay free without PRO.
+            </ThemedText>
+          </>
+        )}
+        {!isCheckoutPinned && <PaywallCheckout paywall={paywall} />}
+        {isCompact && <PaywallLinks actions={paywall} />}
+      </ScrollView>
+      {isCheckoutPinned && (
+        <View
+          style={[
+            styles.footer,
+            isCompact && styles.compactFooter,
+            { borderColor: palette.border },
+          ]}
+        >
+          <PaywallCheckout paywall={paywall} />
+          {!isCompact && <PaywallLinks actions={paywall} />}
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { gap: SPACING_SCALE.md, padding: SPACING_SCALE.lg },
+  footer: { paddingHorizontal: SPACING_SCALE.lg, paddingTop: SPACING_SCALE.md, borderTopWidth: 1 },
+  compactFooter: { paddingBottom: SPACING_SCALE.md },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { ThemedText } from '@/components/ui/ThemedText';
+import type { ProBenefit } from '@/domain/entitlement/paywallContent';
+import { usePalette } from '@/hooks/usePalette';
+import { MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
+
+export function BenefitList({ benefits }: { benefits: ProBenefit[] }): ReactElement {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const width = fontScale > MAX_FONT_SCALE.display ? '100%' : '50%';
+  return (
+    <View role="list" aria-label="Included in PRO" style={styles.list}>
+      {benefits.map(({ icon, title }) => (
+        <View key={title} role="listitem" style={[styles.benefit, { width }]}>
+          <AppIcon name={icon} color={palette.plan} size={20} />
+          <ThemedText variant="label" style={styles.title}>
+            {title}
+          </ThemedText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING_SCALE.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.sm },
+  title: { flexShrink: 1 },
+});
