@@ -109,7 +109,11 @@ function listReadings(term: Term): LengthReading[] {
 }
 
 /** A number without a unit is in `fieldUnit`. */
-export function parseLengthInput(text: string, fieldUnit: LengthUnit): LengthParseResult {
+export function parseLengthInput(
+  text: string,
+  fieldUnit: LengthUnit,
+  { allowsZero = false }: { allowsZero?: boolean } = {},
+): LengthParseResult {
   if (text.trim().length > MAX_TEXT_LENGTH) return { error: 'invalid', cause: 'too_long' };
   if (SUPERSCRIPT_OR_SUBSCRIPT.test(text)) return { error: 'invalid', cause: 'superscript' };
   const signedText = normalizeLengthText(text);
@@ -119,6 +123,7 @@ export function parseLengthInput(text: string, fieldUnit: LengthUnit): LengthPar
   const terms = parseTerms(signedText.replace(/^[+-]/, ''), fieldUnit);
   if (typeof terms === 'string') return { error: 'invalid', cause: terms };
   const lengthMm = BigNumber.sum(...terms.map(getTermMm)).toNumber();
+  if (allowsZero && lengthMm === 0) return { lengthMm };
   if (signedText.startsWith('-') || !isInRange(lengthMm)) return { error: 'out_of_range' };
   if (terms.length === 1 && isAmbiguous(terms[0]))
     return { error: 'ambiguous', readings: listReadings(terms[0]) };

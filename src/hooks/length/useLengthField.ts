@@ -14,6 +14,8 @@ import { useUnitFormat } from '@/hooks/storeHooks';
 export type LengthFieldOptions = {
   /** The unit of a bare number in the imperial system. In the metric system it is centimetres. */
   imperialUnit?: 'in' | 'ft';
+  /** For an offset, which unlike a size can be 0. */
+  allowsZero?: boolean;
   /** Returns a message for a length that parses but that the caller cannot use. */
   findProblem?: (lengthMm: number) => string | null;
 };
@@ -44,7 +46,7 @@ function createReading(lengthMm: number, format: UnitFormat): LengthReading {
 
 export function useLengthField(
   initialLengthMm: number | null,
-  { imperialUnit = 'in', findProblem }: LengthFieldOptions = {},
+  { imperialUnit = 'in', allowsZero, findProblem }: LengthFieldOptions = {},
 ): LengthFieldState {
   const format = useUnitFormat();
   const fieldUnit = format.unit === 'metric' ? 'cm' : imperialUnit;
@@ -57,7 +59,7 @@ export function useLengthField(
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const result: LengthParseResult =
-    text === exactReading?.text ? exactReading : parseLengthInput(text, fieldUnit);
+    text === exactReading?.text ? exactReading : parseLengthInput(text, fieldUnit, { allowsZero });
   const readings = 'readings' in result ? result.readings : [];
   const problem =
     'error' in result
