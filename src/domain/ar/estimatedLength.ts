@@ -1,0 +1,28 @@
+/** Lengths between two points, with their ±. */
+import type { PlacedPoint } from './arTypes';
+import { getDistanceMm, getPathUncertaintyMm } from './uncertainty';
+
+export type EstimatedLength = { lengthMm: number; uncertaintyMm: number };
+
+type UncertainPoint = Pick<PlacedPoint, 'position' | 'uncertaintyMm'>;
+
+export function estimateLength(
+  start: UncertainPoint,
+  end: UncertainPoint,
+  hasLidar: boolean,
+): EstimatedLength {
+  return {
+    lengthMm: getDistanceMm(start.position, end.position),
+    uncertaintyMm: getPathUncertaintyMm([start, end], hasLidar),
+  };
+}
+
+/** Ignores the difference in height between `start` and `end`. */
+export function estimateHorizontalLength(
+  start: UncertainPoint,
+  end: UncertainPoint,
+  hasLidar: boolean,
+): EstimatedLength {
+  const position = { ...end.position, y: start.position.y };
+  return estimateLength(start, { ...end, position }, hasLidar);
+}
