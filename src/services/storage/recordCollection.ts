@@ -9,6 +9,8 @@ const READ_BATCH_SIZE = 100;
 export type RecordCollection<Item> = {
   /** Unreadable values stay in storage and are reported by identifier. */
   readAll(): Promise<{ items: Item[]; unreadableIds: string[] }>;
+  /** The stored text of `id`, whether or not it is readable, or null when there is none. */
+  readText(id: string): Promise<string | null>;
   write(item: Item): Promise<void>;
   remove(id: string): Promise<void>;
 };
@@ -35,6 +37,7 @@ export function createRecordCollection<Item extends { id: string }>(
       }
       return { items, unreadableIds };
     },
+    readText: async (id) => (await keyValueStore.getItems([keyPrefix + id]))[0],
     async write(item) {
       await keyValueStore.setItem(keyPrefix + item.id, serializeRecord(schema, item));
     },
