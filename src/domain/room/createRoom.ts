@@ -17,6 +17,7 @@ export function createRoomPlan(corners: FloorPoint[], ceilingMm: number | null):
     floorAreaMm2: Math.abs(getSignedArea(corners)),
     openings: [],
     assumptions: DEFAULT_ASSUMPTIONS,
+    squaring: null,
   };
 }
 
