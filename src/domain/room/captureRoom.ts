@@ -37,7 +37,11 @@ function getCorners(points: PlacedPoint[]): FloorPoint[] {
 }
 
 /** Moves a position on a wall straight down to the floor, which is the lowest known surface. */
-export function projectToFloor(position: Vec3, planes: TrackedPlane[], points: PlacedPoint[]): Vec3 {
+export function projectToFloor(
+  position: Vec3,
+  planes: TrackedPlane[],
+  points: PlacedPoint[],
+): Vec3 {
   const floorY = Math.min(
     position.y,
     ...planes.filter(({ alignment }) => alignment === 'horizontal').map(({ origin }) => origin.y),
@@ -51,16 +55,23 @@ export function getClosingGapMm(points: PlacedPoint[], position: Vec3): number {
 }
 
 export function isAtFirstCorner(points: PlacedPoint[], position: Vec3): boolean {
-  return points.length >= MIN_CORNER_COUNT && getClosingGapMm(points, position) <= CLOSING_RADIUS_MM;
+  return (
+    points.length >= MIN_CORNER_COUNT && getClosingGapMm(points, position) <= CLOSING_RADIUS_MM
+  );
 }
 
 function isAtLastCorner(points: PlacedPoint[], position: Vec3): boolean {
   const lastCorner = getCorners(points).at(-1);
-  return lastCorner !== undefined && getFloorDistance(lastCorner, toFloorPoint(position)) < MIN_CORNER_SPACING_MM;
+  return (
+    lastCorner !== undefined &&
+    getFloorDistance(lastCorner, toFloorPoint(position)) < MIN_CORNER_SPACING_MM
+  );
 }
 
 function getDriftRatio(points: PlacedPoint[], closingPoint: PlacedPoint): number {
-  return getClosingGapMm(points, closingPoint.position) / getSum(getSideLengths(getCorners(points)));
+  return (
+    getClosingGapMm(points, closingPoint.position) / getSum(getSideLengths(getCorners(points)))
+  );
 }
 
 /** Why `point` cannot be the next corner, or null. */
@@ -71,7 +82,11 @@ export function findCornerProblem(points: PlacedPoint[], point: PlacedPoint): st
 }
 
 function refineWalk({ points, closingPoint }: RoomWalk, isSquared: boolean): FloorPoint[] {
-  return refineOutline(getCorners(points), closingPoint && toFloorPoint(closingPoint.position), isSquared);
+  return refineOutline(
+    getCorners(points),
+    closingPoint && toFloorPoint(closingPoint.position),
+    isSquared,
+  );
 }
 
 /** Why `walk`, which has at least three corners, cannot be closed, or null. */
@@ -80,7 +95,8 @@ export function findClosingProblem(walk: RoomWalk): string | null {
   if (
     closingPoint &&
     !isAtFirstCorner(points, closingPoint.position) &&
-    (isAtLastCorner(points, closingPoint.position) || getDriftRatio(points, closingPoint) > MAX_DRIFT_RATIO)
+    (isAtLastCorner(points, closingPoint.position) ||
+      getDriftRatio(points, closingPoint) > MAX_DRIFT_RATIO)
   )
     return 'That is not the first corner';
   const error = findOutlineError(refineWalk(walk, false), { isClosed: true });

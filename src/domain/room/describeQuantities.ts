@@ -1,8 +1,14 @@
 /** The quantities of a plan as text, each with the assumptions behind it. */
+import { formatCount } from '@/domain/export/formatCount';
 import { formatAreaMm2, formatDecimal, formatLengthMm } from '@/domain/units/formatting';
 import { formatQuantity } from '@/domain/units/quantity';
 import type { UnitFormat, UnitSystem } from '@/domain/units/units';
-import { computeQuantities, createPaintQuantity, createVolumeQuantity, IMPERIAL_COVERAGE_FACTOR } from './quantities';
+import {
+  computeQuantities,
+  createPaintQuantity,
+  createVolumeQuantity,
+  IMPERIAL_COVERAGE_FACTOR,
+} from './quantities';
 import type { RoomPlan, WallOpening } from './roomPlan';
 
 export type QuantityLine = {
@@ -14,11 +20,7 @@ export type QuantityLine = {
   isAdjustable: boolean;
 };
 
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-export function formatCoverage(coverageM2PerLitre: number, unit: UnitSystem): string {
+function formatCoverage(coverageM2PerLitre: number, unit: UnitSystem): string {
   return unit === 'metric'
     ? `${Number(formatDecimal(coverageM2PerLitre, 1))} m² per litre`
     : `${formatDecimal(coverageM2PerLitre * IMPERIAL_COVERAGE_FACTOR, 0)} ft² per gallon`;
@@ -56,7 +58,9 @@ export function describeQuantities(plan: RoomPlan, format: UnitFormat): Quantity
     },
     {
       title: 'Skirting',
-      caption: describeDeductions(plan.openings.filter(({ sillMm }) => sillMm === 0)) ?? 'Along every wall',
+      caption:
+        describeDeductions(plan.openings.filter(({ sillMm }) => sillMm === 0)) ??
+        'Along every wall',
       valueText: formatLengthMm(skirtingMm, format),
       isAdjustable: false,
     },

@@ -30,7 +30,10 @@ function createOpeningRows({ openings }: RoomPlan): ValueRow[] {
 
 function createQuantityRows(plan: RoomPlan): ValueRow[] {
   const { walls, flooringMm2, skirtingMm } = computeQuantities(plan);
-  const floorRows = [createAreaRow('Flooring', flooringMm2), createLengthRow('Skirting', skirtingMm)];
+  const floorRows = [
+    createAreaRow('Flooring', flooringMm2),
+    createLengthRow('Skirting', skirtingMm),
+  ];
   if (!walls) return floorRows;
   return [
     createAreaRow('Net wall area', walls.netAreaMm2),
@@ -43,15 +46,12 @@ function createQuantityRows(plan: RoomPlan): ValueRow[] {
 export function describeRoom(plan: RoomPlan, values: MeasurementValues): ValueSummary {
   return {
     headline: createAreaRow('Floor area', plan.floorAreaMm2, values.areaUncertaintyMm2),
-    // Lists read only the headline, so the other rows are computed when they are asked for.
-    get rows() {
-      return [
-        createLengthRow('Perimeter', values.totalMm ?? 0),
-        ...(plan.ceilingMm === null ? [] : [createLengthRow('Ceiling', plan.ceilingMm)]),
-        ...createNumberedRows('Wall', values.valuesMm),
-        ...createOpeningRows(plan),
-        ...createQuantityRows(plan),
-      ];
-    },
+    rows: [
+      createLengthRow('Perimeter', values.totalMm ?? 0),
+      ...(plan.ceilingMm === null ? [] : [createLengthRow('Ceiling', plan.ceilingMm)]),
+      ...createNumberedRows('Wall', values.valuesMm),
+      ...createOpeningRows(plan),
+      ...createQuantityRows(plan),
+    ],
   };
 }

@@ -18,18 +18,33 @@ function replaceCorners(plan: RoomPlan, corners: FloorPoint[]): PlanEdit {
   // Rounded, so that floating-point error does not refuse a length exactly at a limit.
   const lengthsMm = walls.map(({ lengthMm }) => Math.round(lengthMm));
   const shortIndex = lengthsMm.findIndex((lengthMm) => lengthMm < MIN_WALL_LENGTH_MM);
-  if (shortIndex >= 0) return { problem: `Wall ${shortIndex + 1} would be too short. Check the unit` };
+  if (shortIndex >= 0)
+    return { problem: `Wall ${shortIndex + 1} would be too short. Check the unit` };
   const longIndex = lengthsMm.findIndex((lengthMm) => lengthMm > MAX_TYPED_LENGTH_MM);
   if (longIndex >= 0) return { problem: `Wall ${longIndex + 1} would be too long. Check the unit` };
 
   const refitted = refitOpenings(plan.openings, walls);
   if ('shortWallIndex' in refitted)
-    return { problem: `Wall ${refitted.shortWallIndex + 1} would be too short for its doors and windows` };
-  return { plan: { ...plan, corners, openings: refitted.openings, floorAreaMm2: Math.abs(getSignedArea(corners)) } };
+    return {
+      problem: `Wall ${refitted.shortWallIndex + 1} would be too short for its doors and windows`,
+    };
+  return {
+    plan: {
+      ...plan,
+      corners,
+      openings: refitted.openings,
+      floorAreaMm2: Math.abs(getSignedArea(corners)),
+    },
+  };
 }
 
 /** Squaring can no longer be switched afterwards, because that would change the typed length. */
-export function changeWallLength(plan: RoomPlan, wallIndex: number, lengthMm: number, mode: WallEditMode): PlanEdit {
+export function changeWallLength(
+  plan: RoomPlan,
+  wallIndex: number,
+  lengthMm: number,
+  mode: WallEditMode,
+): PlanEdit {
   const resizeOutline = mode === 'wholePlan' ? rescaleOutline : stretchOutline;
   const corners = resizeOutline(plan.corners, wallIndex, lengthMm);
   if (!corners) return { problem: 'At that length, the other walls would cross' };
@@ -37,7 +52,8 @@ export function changeWallLength(plan: RoomPlan, wallIndex: number, lengthMm: nu
 }
 
 export function changeSquaring(plan: RoomPlan, isEnabled: boolean): PlanEdit {
-  if (!plan.squaring) throw new RangeError('plan.squaring is null: the measured corners are not kept');
+  if (!plan.squaring)
+    throw new RangeError('plan.squaring is null: the measured corners are not kept');
   const { measuredCorners } = plan.squaring;
   const corners = isEnabled ? squareOutline(measuredCorners) : measuredCorners;
   return replaceCorners({ ...plan, squaring: { measuredCorners, isEnabled } }, corners);
@@ -46,7 +62,9 @@ export function changeSquaring(plan: RoomPlan, isEnabled: boolean): PlanEdit {
 export function findCeilingProblem(openings: WallOpening[], ceilingMm: number): string | null {
   if (ceilingMm < MIN_CEILING_MM) return 'That is too low for a ceiling. Check the unit';
   const tallOpening = openings.find((opening) => exceedsCeiling(opening, ceilingMm));
-  return tallOpening ? `That is lower than the ${tallOpening.kind} on wall ${tallOpening.wallIndex + 1}` : null;
+  return tallOpening
+    ? `That is lower than the ${tallOpening.kind} on wall ${tallOpening.wallIndex + 1}`
+    : null;
 }
 
 /** Replaces the opening that has the same `id`, or adds it. Check it with `findOpeningProblem` first. */

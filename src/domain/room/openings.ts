@@ -34,7 +34,10 @@ export function getLeftOffsetMm(wall: Wall, { offsetMm, widthMm }: WallOpening):
 }
 
 /** The widest part of `wall` that none of its ordered `openings` takes. */
-export function findWidestGap(wall: Wall, openings: WallOpening[]): { offsetMm: number; widthMm: number } {
+export function findWidestGap(
+  wall: Wall,
+  openings: WallOpening[],
+): { offsetMm: number; widthMm: number } {
   const startsMm = [0, ...openings.map(({ offsetMm, widthMm }) => offsetMm + widthMm)];
   const endsMm = [...openings.map(({ offsetMm }) => offsetMm), wall.lengthMm];
   return startsMm
@@ -42,12 +45,16 @@ export function findWidestGap(wall: Wall, openings: WallOpening[]): { offsetMm: 
     .reduce((widest, gap) => (gap.widthMm > widest.widthMm ? gap : widest));
 }
 
-export function exceedsCeiling({ sillMm, heightMm }: OpeningSize, ceilingMm: number | null): boolean {
+export function exceedsCeiling(
+  { sillMm, heightMm }: OpeningSize,
+  ceilingMm: number | null,
+): boolean {
   return ceilingMm !== null && sillMm + heightMm > ceilingMm + FIT_TOLERANCE_MM;
 }
 
 function doOpeningsOverlap(a: WallOpening, b: WallOpening): boolean {
-  const overlapMm = Math.min(a.offsetMm + a.widthMm, b.offsetMm + b.widthMm) - Math.max(a.offsetMm, b.offsetMm);
+  const overlapMm =
+    Math.min(a.offsetMm + a.widthMm, b.offsetMm + b.widthMm) - Math.max(a.offsetMm, b.offsetMm);
   return overlapMm > FIT_TOLERANCE_MM;
 }
 
@@ -55,7 +62,8 @@ function doOpeningsOverlap(a: WallOpening, b: WallOpening): boolean {
 export function findOpeningProblem(plan: RoomPlan, opening: WallOpening): OpeningProblem | null {
   const { id, kind, wallIndex, offsetMm, widthMm } = opening;
   const maxEndMm = getWalls(plan.corners)[wallIndex].lengthMm + FIT_TOLERANCE_MM;
-  if (widthMm > maxEndMm) return { field: 'widthMm', message: `The ${kind} is wider than this wall` };
+  if (widthMm > maxEndMm)
+    return { field: 'widthMm', message: `The ${kind} is wider than this wall` };
   if (exceedsCeiling(opening, plan.ceilingMm))
     return { field: 'heightMm', message: `The ${kind} would reach above the ceiling` };
   if (offsetMm < -FIT_TOLERANCE_MM || offsetMm + widthMm > maxEndMm)
@@ -63,7 +71,9 @@ export function findOpeningProblem(plan: RoomPlan, opening: WallOpening): Openin
   const overlapped = getWallOpenings(plan.openings, wallIndex).find(
     (other) => other.id !== id && doOpeningsOverlap(opening, other),
   );
-  return overlapped ? { field: 'offsetMm', message: `It would overlap a ${overlapped.kind} on this wall` } : null;
+  return overlapped
+    ? { field: 'offsetMm', message: `It would overlap a ${overlapped.kind} on this wall` }
+    : null;
 }
 
 /**
@@ -83,5 +93,7 @@ export function refitOpenings(
       offsetsMm.set(id, Math.max(0, limitMm));
     }
   }
-  return { openings: openings.map((opening) => ({ ...opening, offsetMm: offsetsMm.get(opening.id) ?? 0 })) };
+  return {
+    openings: openings.map((opening) => ({ ...opening, offsetMm: offsetsMm.get(opening.id) ?? 0 })),
+  };
 }

@@ -1,6 +1,10 @@
 /** Removes tracking drift from a walked outline, and squares the angles that are nearly right. */
 import { getFloorDistance, type FloorPoint } from '@/domain/geometry/floorPoint';
-import { offsetFloorPoint, rotateFloorPoint, subtractFloorPoints } from '@/domain/geometry/floorVector';
+import {
+  offsetFloorPoint,
+  rotateFloorPoint,
+  subtractFloorPoints,
+} from '@/domain/geometry/floorVector';
 import { findOutlineError } from '@/domain/geometry/outlineChecks';
 import { getMean, getSum, toRadians } from '@/domain/geometry/scalar';
 import { getWalls, type Wall } from './walls';
@@ -50,7 +54,9 @@ function findMainAxisRad(walls: Wall[]): number {
   );
   // The variance of a wall's heading is inversely proportional to the square of its length.
   const weights = inliers.map(({ lengthMm }) => lengthMm ** 2);
-  const weightedDeviations = inliers.map((wall, index) => weights[index] * getAxisDeviationRad(wall, headingRad));
+  const weightedDeviations = inliers.map(
+    (wall, index) => weights[index] * getAxisDeviationRad(wall, headingRad),
+  );
   return headingRad + getSum(weightedDeviations) / getSum(weights);
 }
 
@@ -78,10 +84,14 @@ export function squareOutline(corners: FloorPoint[]): FloorPoint[] {
   const squareCoordinate = (axis: keyof FloorPoint): number[] =>
     averageLinkedRuns(
       alignedCorners.map((corner) => corner[axis]),
-      alignedWalls.map((wall) => isNearAxis(wall, 0) && Math.abs(wall.direction[axis]) < Math.SQRT1_2),
+      alignedWalls.map(
+        (wall) => isNearAxis(wall, 0) && Math.abs(wall.direction[axis]) < Math.SQRT1_2,
+      ),
     );
   const zValues = squareCoordinate('z');
-  const squaredCorners = squareCoordinate('x').map((x, index) => rotateFloorPoint({ x, z: zValues[index] }, axisRad));
+  const squaredCorners = squareCoordinate('x').map((x, index) =>
+    rotateFloorPoint({ x, z: zValues[index] }, axisRad),
+  );
   return findOutlineError(squaredCorners, { isClosed: true }) ? corners : squaredCorners;
 }
 

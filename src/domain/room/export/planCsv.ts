@@ -18,7 +18,9 @@ const NUMBER_COLUMNS = [
   { key: 'paintLitres', heading: 'Paint (L)', divisor: 1, decimalCount: 2 },
 ] as const;
 
-type TableRow = { item: string } & Partial<Record<(typeof NUMBER_COLUMNS)[number]['key'], number | null>>;
+type TableRow = { item: string } & Partial<
+  Record<(typeof NUMBER_COLUMNS)[number]['key'], number | null>
+>;
 
 function listRows(plan: RoomPlan): TableRow[] {
   const walls = getWalls(plan.corners);
@@ -48,7 +50,11 @@ function listRows(plan: RoomPlan): TableRow[] {
       sillMm: opening.sillMm,
       areaMm2: opening.widthMm * opening.heightMm,
     })),
-    { item: 'Net wall area', areaMm2: quantities.walls?.netAreaMm2, paintLitres: quantities.walls?.paintLitres },
+    {
+      item: 'Net wall area',
+      areaMm2: quantities.walls?.netAreaMm2,
+      paintLitres: quantities.walls?.paintLitres,
+    },
     { item: 'Flooring', areaMm2: quantities.flooringMm2 },
     { item: 'Skirting', lengthMm: quantities.skirtingMm },
   ];

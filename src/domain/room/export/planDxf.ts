@@ -40,7 +40,10 @@ function createSection(name: string, groups: Group[]): Group[] {
 function createPolyline({ role, points, isClosed }: PlanShape): Group[] {
   const layer = SHAPE_LAYERS[role];
   return [
-    ...createEntity('POLYLINE', layer, [66, 1], ...createPointGroups({ x: 0, z: 0 }), [70, isClosed ? 1 : 0]),
+    ...createEntity('POLYLINE', layer, [66, 1], ...createPointGroups({ x: 0, z: 0 }), [
+      70,
+      isClosed ? 1 : 0,
+    ]),
     ...points.flatMap((point) => createEntity('VERTEX', layer, ...createPointGroups(point))),
     ...createEntity('SEQEND', layer),
   ];
@@ -68,9 +71,18 @@ function createText({ text, box, fontSizePt }: PlanLabel, mmPerPoint: number): G
 
 /** Layer FLOOR holds the measured outline, whose sides are the inner faces of the walls. */
 export function createPlanDxf(plan: RoomPlan, format: UnitFormat): string {
-  const { shapes, labels, mmPerPoint } = drawPlanForPrint(plan, format, ANNOTATION_SCALE_DENOMINATOR);
+  const { shapes, labels, mmPerPoint } = drawPlanForPrint(
+    plan,
+    format,
+    ANNOTATION_SCALE_DENOMINATOR,
+  );
   const groups: Group[] = [
-    ...createSection('HEADER', [[9, '$ACADVER'], [1, 'AC1009'], [9, '$INSUNITS'], [70, MILLIMETRE_UNIT_CODE]]),
+    ...createSection('HEADER', [
+      [9, '$ACADVER'],
+      [1, 'AC1009'],
+      [9, '$INSUNITS'],
+      [70, MILLIMETRE_UNIT_CODE],
+    ]),
     ...createSection('ENTITIES', [
       ...shapes.flatMap(createPolyline),
       ...labels.flatMap((label) => createText(label, mmPerPoint)),

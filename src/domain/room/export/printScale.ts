@@ -15,7 +15,11 @@ const SCALE_DENOMINATORS: Record<UnitSystem, number[]> = {
 };
 
 /** The drawing at a scale of 1:`denominator`. */
-export function drawPlanForPrint(plan: RoomPlan, format: UnitFormat, denominator: number): PlanDrawing {
+export function drawPlanForPrint(
+  plan: RoomPlan,
+  format: UnitFormat,
+  denominator: number,
+): PlanDrawing {
   return drawPlan(plan, denominator * MM_PER_PRINTED_POINT, {
     format,
     fontSizePt: PRINT_FONT_SIZE_PT,
@@ -31,7 +35,10 @@ export function drawPlanToStandardScale(
 ): { drawing: PlanDrawing; denominator: number } {
   for (const denominator of SCALE_DENOMINATORS[format.unit]) {
     const drawing = drawPlanForPrint(plan, format, denominator);
-    if (getFittingScale(drawing.bounds, size) <= drawing.mmPerPoint) return { drawing, denominator };
+    if (getFittingScale(drawing.bounds, size) <= drawing.mmPerPoint)
+      return { drawing, denominator };
   }
-  throw new RangeError(`plan does not fit size ${size.width} × ${size.height} at any standard scale`);
+  throw new RangeError(
+    `plan does not fit size ${size.width} × ${size.height} at any standard scale`,
+  );
 }
