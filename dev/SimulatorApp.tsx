@@ -1,6 +1,7 @@
 /** The app on simulated services, with the control panel over it. */
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 import { App } from '@/App';
 import { CAMERA_PALETTE } from '@/theme/palettes';
 import { setUpBrowserPreview } from './browserPreview';
@@ -17,6 +18,9 @@ async function loadServices(): Promise<SimulatedServices> {
   const files = await loadPersistentMap('documents/', BYTES_CODEC);
   const services = createSimulatedServices({ RoomView: GlRoomView, entries, files });
   services.noise.set(NOISE_PROFILES.lidar);
+  services.exportControls.renderView.set(async (viewRef) =>
+    BYTES_CODEC.decode(await captureRef(viewRef, { result: 'base64' })),
+  );
   if (Platform.OS === 'web') setUpBrowserPreview(services);
   return services;
 }

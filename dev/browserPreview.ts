@@ -1,5 +1,6 @@
 /** What the simulator needs only in a browser. */
 import { TextInput } from 'react-native';
+import { chooseLocalFile, downloadFile } from './browserFiles';
 import { walkPhone } from './roomView/walking';
 import type { SimulatedServices } from './simulatedServices';
 
@@ -27,6 +28,10 @@ export function setUpBrowserPreview(services: SimulatedServices): void {
     const isTyping = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
     if (step && !isTyping) walkPhone(services.ar.controls, ...step);
   });
+
+  const { chooseFile, sharedFiles } = services.exportControls;
+  chooseFile.set(chooseLocalFile);
+  sharedFiles.subscribe((files) => files.slice(-1).forEach(downloadFile));
 
   globalThis.simulator = services;
   globalThis.configureSimulator?.(services);

@@ -15,7 +15,7 @@ export interface ShareService {
 }
 
 /** Sizes are in points (1/72 in). `marginPt` repeats the `@page` margin of `html`, for iOS. */
-export type PdfPage = { html: string; widthPt: number; heightPt: number; marginPt?: number };
+export type PdfPage = { html: string; widthPt: number; heightPt: number; marginPt: number };
 
 export interface PdfService {
   /** Resolves with the URI of a temporary PDF. */

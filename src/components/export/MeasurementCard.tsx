@@ -1,6 +1,7 @@
 /** The shared image of one measurement: its picture, if it has one, above its values. */
 import type { ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { RoomPlanPreview } from '@/components/room/RoomPlanPreview';
 import { formatItemCaption, type ExportItem } from '@/domain/export/exportItem';
 import { formatHeadlineDetail } from '@/domain/export/headlineDetail';
 import { getPreferredHeight } from '@/domain/export/screenshotLayout';
@@ -37,7 +38,9 @@ export function MeasurementCard({
       rows={rows.map(({ label, quantity }) => ({ label, value: formatQuantity(quantity, format) }))}
       footnote={getRoundingNote(measurement, format)}
       picture={
-        screenshotPath !== null && (
+        screenshotPath === null ? (
+          measurement.roomPlan && <RoomPlanPreview plan={measurement.roomPlan} />
+        ) : (
           <AnnotatedScreenshot
             screenshotPath={screenshotPath}
             overlay={measurement.overlay}

@@ -26,7 +26,7 @@ export function ProjectExportSheet({ title, measurements, onClose }: Props): Rea
     <ExportSheet
       title="Export project"
       name={title}
-      options={[createPdfOption(title, items), createCsvOption(items), PREVIEW_IMAGE_OPTION]}
+      options={[PREVIEW_IMAGE_OPTION, createPdfOption(title, items), createCsvOption(items)]}
       preview={
         <ValuesCard
           title={title}

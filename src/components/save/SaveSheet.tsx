@@ -1,6 +1,7 @@
 /** The Save sheet that every tool shares. */
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ScreenshotStatus } from '@/components/export/AnnotatedScreenshot';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ModalSheet } from '@/components/ui/ModalSheet';
@@ -14,21 +15,38 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { DetailsFields } from './DetailsFields';
 import { DraftSummary } from './DraftSummary';
+import { ScreenshotBackdrop } from './ScreenshotBackdrop';
 
-type FormProps = { flow: SaveFlow; draft: MeasurementDraft; onCancel: () => void };
+type Props = { flow: SaveFlow; draft: MeasurementDraft };
 
-function SaveForm({ flow, draft, onCancel }: FormProps): ReactElement {
+type FormProps = Props & {
+  onSubmit: (includesScreenshot: boolean) => Promise<void>;
+  onCancel: () => void;
+  onNewProjectNameChange: (name: string | null) => void;
+};
+
+function SaveForm({
+  flow,
+  draft,
+  onSubmit,
+  onCancel,
+  onNewProjectNameChange,
+}: FormProps): ReactElement {
   const form = useDetailsForm(draft.details);
   const [includesScreenshot, setIncludesScreenshot] = useState(true);
 
   const storeDetails = useEffectEvent(flow.changeDetails);
   useEffect(() => storeDetails(form.details), [form.details]);
+  useEffect(
+    () => onNewProjectNameChange(form.newProjectName),
+    [form.newProjectName, onNewProjectNameChange],
+  );
 
   const [submitForm, isSubmitting] = useExclusiveAction(async () => {
     const details = await form.resolveDetails();
     if (!details) return;
     flow.changeDetails(details);
-    await flow.submit({ includesScreenshot });
+    await onSubmit(includesScreenshot);
   });
 
   return (
@@ -40,6 +58,7 @@ function SaveForm({ flow, draft, onCancel }: FormProps): ReactElement {
           <SwitchRow
             icon="image-outline"
             title="Include screenshot"
+            caption="Also goes to your photos, if allowed"
             isOn={includesScreenshot}
             onChange={setIncludesScreenshot}
           />
@@ -71,12 +90,17 @@ function SaveForm({ flow, draft, onCancel }: FormProps): ReactElement {
   );
 }
 
-export function SaveSheet({ flow }: { flow: SaveFlow }): ReactElement | null {
+function OpenSaveSheet({ flow, draft }: Props): ReactElement {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const draft = flow.openDraft;
-  if (!draft) return null;
+  const [newProjectName, setNewProjectName] = useState<string | null>(null);
+  const [backdropStatus, setBackdropStatus] = useState<ScreenshotStatus>('loading');
+  const backdropRef = useRef<View>(null);
+  const hasBackdrop = backdropStatus === 'loaded';
+  const hasTypedText = Boolean(draft.details.name || draft.details.note || newProjectName);
 
-  const hasTypedText = draft.details.name !== '' || draft.details.note !== '';
+  function submitDraft(includesScreenshot: boolean): Promise<void> {
+    return flow.submit({ includesScreenshot, annotatedViewRef: hasBackdrop ? backdropRef : null });
+  }
 
   function requestClose(): void {
     if (flow.isSaving) return;
@@ -91,8 +115,20 @@ export function SaveSheet({ flow }: { flow: SaveFlow }): ReactElement | null {
 
   return (
     <>
+      <ScreenshotBackdrop
+        draft={draft}
+        viewRef={backdropRef}
+        isVisible={hasBackdrop}
+        onSettled={setBackdropStatus}
+      />
       <ModalSheet title="Save measurement" closesOnGesture={!hasTypedText} onClose={requestClose}>
-        <SaveForm flow={flow} draft={draft} onCancel={requestClose} />
+        <SaveForm
+          flow={flow}
+          draft={draft}
+          onSubmit={submitDraft}
+          onCancel={requestClose}
+          onNewProjectNameChange={setNewProjectName}
+        />
       </ModalSheet>
       {isConfirmingClose && (
         <ConfirmationSheet
@@ -105,6 +141,10 @@ export function SaveSheet({ flow }: { flow: SaveFlow }): ReactElement | null {
       )}
     </>
   );
+}
+
+export function SaveSheet({ flow }: { flow: SaveFlow }): ReactElement | null {
+  return flow.openDraft && <OpenSaveSheet flow={flow} draft={flow.openDraft} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 /** The HTML that is printed to the PDF summary. Every piece of text in it is escaped. */
 import { getRoundingNote } from '@/domain/measurement/describeMeasurement';
 import type { ValueRow } from '@/domain/measurement/description';
+import { createPlanSvg } from '@/domain/room/export/planSvg';
 import {
   formatQuantity,
   formatQuantityInOtherUnit,
@@ -14,6 +15,8 @@ import { formatHeadlineDetail } from './headlineDetail';
 import { escapeMarkup } from './markup';
 import { REPORT_STYLES } from './reportStyles';
 import { buildScreenshotSvg } from './screenshotSvg';
+
+const PLAN_SIZE_PT = { width: 515, height: 280 };
 
 export type Report = {
   title: string;
@@ -68,11 +71,14 @@ function buildSection(
   imageUri: string | undefined,
   format: UnitFormat,
 ): string {
-  const { overlay } = item.measurement;
+  const { overlay, roomPlan } = item.measurement;
+  const plan = roomPlan
+    ? `<figure class="plan">${createPlanSvg(roomPlan, format, PLAN_SIZE_PT)}</figure>`
+    : '';
   const picture = imageUri
     ? `<figure>${buildScreenshotSvg(imageUri, overlay, format)}</figure>`
     : '';
-  return `<section>${heading}<div class="columns">${picture}${buildValues(item, format)}</div></section>`;
+  return `<section>${heading}${plan}<div class="columns">${picture}${buildValues(item, format)}</div></section>`;
 }
 
 function buildHeading(item: ExportItem, index: number): string {

@@ -24,7 +24,7 @@ th { font-size: 8pt; color: ${textMuted}; text-transform: uppercase; letter-spac
 .fixed, .number { white-space: nowrap; }
 .number { text-align: right; font-variant-numeric: tabular-nums; }
 section { margin-top: 24pt; }
-header + section { margin-top: 0; }
+header + section { margin-top: 0; break-inside: auto; page-break-inside: auto; }
 .heading { margin-bottom: 10pt; break-after: avoid; }
 .columns { display: flex; align-items: flex-start; }
 .columns figure { flex: none; width: 46%; margin-right: 18pt; }
@@ -32,7 +32,6 @@ header + section { margin-top: 0; }
 figure { border-radius: 8pt; overflow: hidden; background: ${fill}; }
 figure svg { display: block; width: 100%; height: auto; }
 figure.plan { background: none; border: 0.5pt solid ${border}; margin-bottom: 12pt; }
-figure.plan svg { max-height: 300pt; }
 .headline { font-size: 24pt; font-weight: 800; line-height: 1.2; }
 .values table, .footnote { margin-top: 8pt; }
 .note { margin-top: 10pt; padding: 8pt 10pt; border-radius: 6pt; background: ${page}; white-space: pre-wrap; }

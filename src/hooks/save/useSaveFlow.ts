@@ -1,12 +1,14 @@
 /** Takes a tool's values through the Save sheet into the library. */
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
 import type { MeasurementDraft } from '@/domain/measurement/draft';
 import type { MeasurementDetails, MeasurementValues } from '@/domain/measurement/measurement';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useServices } from '@/hooks/useServices';
+import { addToPhotoLibrary } from '@/store/drafts/addToPhotoLibrary';
 import { selectDraft } from '@/store/drafts/draftsSlice';
 import {
   attachScreenshot,
@@ -31,7 +33,11 @@ type SaveRequest = {
   captureScreenshot?: () => Promise<CapturedScreenshot>;
 };
 
-export type SaveOptions = { includesScreenshot: boolean };
+type SaveOptions = {
+  includesScreenshot: boolean;
+  /** A view of the screenshot with its values, or null when none has been drawn. */
+  annotatedViewRef: RefObject<View | null> | null;
+};
 
 export type SaveFlow = {
   /** The draft while the Save sheet is open, otherwise null. */
@@ -55,7 +61,7 @@ export function useSaveFlow({
   onSaved,
 }: SaveFlowOptions = {}): SaveFlow {
   const dispatch = useAppDispatch();
-  const { haptics } = useServices();
+  const { haptics, imageCapture } = useServices();
   const openPaywall = usePaywall();
   const [ownDraftId, setOwnDraftId] = useState(randomUUID);
   const draftId = existingDraftId ?? ownDraftId;
@@ -93,7 +99,14 @@ export function useSaveFlow({
 
   async function submit(options: SaveOptions): Promise<void> {
     setIsSaving(true);
-    const outcome = await dispatch(saveDraft(draftId, options.includesScreenshot));
+    const { includesScreenshot, annotatedViewRef } = options;
+    // The view closes with the sheet, so it is captured before the save.
+    const annotatedUri =
+      includesScreenshot && annotatedViewRef
+        ? await imageCapture.captureView(annotatedViewRef).catch(() => null)
+        : null;
+    const outcome = await dispatch(saveDraft(draftId, includesScreenshot));
+    void dispatch(addToPhotoLibrary(draftId, annotatedUri));
     setIsSaving(false);
     setHasSaveFailed(outcome === 'failed');
     if (outcome === 'limitReached') openPaywall({ kind: 'saveLimit' }, () => void submit(options));

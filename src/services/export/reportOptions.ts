@@ -1,14 +1,10 @@
 /** The PDF summary and the CSV table, for one measurement or many. */
 import type { ExportItem } from '@/domain/export/exportItem';
 import { buildMeasurementCsv } from '@/domain/export/measurementCsv';
+import { PAGE_SIZES } from '@/domain/export/pageSizes';
 import { buildReportHtml, type Report } from '@/domain/export/reportHtml';
 import { REPORT_MARGIN_PT } from '@/domain/export/reportStyles';
 import type { ExportContext, ExportOption } from './exportOption';
-
-const PAGE_SIZES = {
-  metric: { widthPt: 595, heightPt: 842 }, // A4
-  imperial: { widthPt: 612, heightPt: 792 }, // US Letter
-};
 
 // The HTML reaches the printer as one string, with every screenshot embedded in it.
 const MAX_EMBEDDED_BYTE_COUNT = 24 * 1024 * 1024;

@@ -1,4 +1,5 @@
 /** Keeps drafts in storage, so that unsaved work survives termination. */
+import { nanoid } from '@reduxjs/toolkit';
 import { createDraft, type MeasurementDraft } from '@/domain/measurement/draft';
 import { listFilePaths, type MeasurementValues } from '@/domain/measurement/measurement';
 import type { ScreenOverlay } from '@/domain/overlay/screenOverlay';
@@ -8,6 +9,22 @@ import { draftChanged, draftRemoved, selectDraft } from './draftsSlice';
 
 export type CapturedScreenshot = { uri: string; overlay: ScreenOverlay | null };
 
+function listDraftFilePaths({ screenshotPath, values }: MeasurementDraft): string[] {
+  return listFilePaths({ screenshotPath, scan: values.scan });
+}
+
+/** Each version of a draft's file has its own name, so a stored draft never refers to a partial file. */
+function createFileId(draftId: string): string {
+  return `${draftId}-${nanoid(8)}`;
+}
+
+function removeStoredDraft(draft: MeasurementDraft): AppThunk {
+  return async (_dispatch, _getState, { repository }) => {
+    await repository.drafts.remove(draft.id);
+    await repository.deleteFiles(listDraftFilePaths(draft));
+  };
+}
+
 /** Drafts that cannot be read now stay in storage for the next launch. */
 export function loadDrafts(): AppThunk {
   return (dispatch, getState, { repository }) =>
@@ -15,7 +32,10 @@ export function loadDrafts(): AppThunk {
       .enqueueWrite(async () => {
         const { items } = await repository.drafts.readAll();
         for (const draft of items) {
-          if (!selectDraft(getState(), draft.id)) dispatch(draftChanged(draft));
+          // The app can terminate between storing a measurement and removing its draft.
+          const isSaved = (await repository.measurements.readText(draft.id)) !== null;
+          if (isSaved) await dispatch(removeStoredDraft(draft)).catch(() => undefined);
+          else if (!selectDraft(getState(), draft.id)) dispatch(draftChanged(draft));
         }
       })
       .catch(() => undefined);
@@ -31,7 +51,12 @@ export function updateDraft(draftId: string, changes: Partial<MeasurementDraft>)
     await repository
       .enqueueWrite(async () => {
         const latest = selectDraft(getState(), draftId);
-        if (latest) await repository.drafts.write(latest);
+        if (!latest) return;
+        await repository.drafts.write(latest);
+        const latestPaths = listDraftFilePaths(latest);
+        await repository.deleteFiles(
+          listDraftFilePaths(current).filter((path) => !latestPaths.includes(path)),
+        );
       })
       .catch(() => undefined);
   };
@@ -41,8 +66,7 @@ export function updateDraft(draftId: string, changes: Partial<MeasurementDraft>)
 export function attachScreenshot(draftId: string, { uri, overlay }: CapturedScreenshot): AppThunk {
   return (dispatch, _getState, { repository, fileStore }) =>
     repository.enqueueWrite(async () => {
-      // The time makes the path unique, so an image cache never shows an earlier capture.
-      const screenshotPath = await repository.importFile(uri, 'drafts', `${draftId}-${Date.now()}`);
+      const screenshotPath = await repository.importFile(uri, 'drafts', createFileId(draftId));
       void dispatch(updateDraft(draftId, { screenshotPath, overlay }));
       await fileStore.deleteFile(uri).catch(() => undefined);
     });
@@ -56,7 +80,7 @@ export function storeModelDraft(
 ): AppThunk {
   return (dispatch, _getState, { repository, fileStore }) =>
     repository.enqueueWrite(async () => {
-      const modelPath = `${FILE_DIRECTORIES.drafts}/${draftId}.glb`;
+      const modelPath = `${FILE_DIRECTORIES.drafts}/${createFileId(draftId)}.glb`;
       await fileStore.writeFile(fileStore.resolveDocumentUri(modelPath), modelBytes);
       const scan = { modelPath, format: 'glb', sizeBytes: modelBytes.byteLength } as const;
       void dispatch(updateDraft(draftId, { values: { ...values, scan } }));
@@ -69,13 +93,6 @@ export function discardDraft(draftId: string): AppThunk {
     if (!draft) return;
     dispatch(draftRemoved(draftId));
     // After a failure the draft is offered again at the next launch, with its files intact.
-    await repository
-      .enqueueWrite(async () => {
-        await repository.drafts.remove(draftId);
-        await repository.deleteFiles(
-          listFilePaths({ screenshotPath: draft.screenshotPath, scan: draft.values.scan }),
-        );
-      })
-      .catch(() => undefined);
+    await repository.enqueueWrite(() => dispatch(removeStoredDraft(draft))).catch(() => undefined);
   };
 }

@@ -1,7 +1,6 @@
 /** Turns a draft into a saved measurement: files first, then the record, then the store. */
 import { getRemainingSaveCount } from '@/domain/entitlement/access';
-import { assignChildIds, type Measurement } from '@/domain/measurement/measurement';
-import { normalizeText } from '@/domain/measurement/textRules';
+import { convertDraftToMeasurement } from '@/domain/measurement/convertDraft';
 import { selectIsPro } from '@/store/entitlement/entitlementSlice';
 import { selectMeasurement, selectSavedCount } from '@/store/library/librarySelectors';
 import { recordsWritten } from '@/store/library/librarySlice';
@@ -24,7 +23,7 @@ function persistMeasurement(
     if (getRemainingSaveCount(selectSavedCount(state), selectIsPro(state)) === 0)
       return 'limitReached';
 
-    const { values, details } = draft;
+    const { values } = draft;
     const screenshotPath =
       includesScreenshot && draft.screenshotPath
         ? await repository.importFile(
@@ -41,18 +40,10 @@ function persistMeasurement(
         draftId,
       ),
     };
-    const nowMs = Date.now();
-    const measurement: Measurement = {
-      ...assignChildIds({ ...values, scan }, draftId),
-      id: draftId,
-      name: normalizeText(details.name),
-      note: normalizeText(details.note),
-      projectId: details.projectId,
-      screenshotPath,
-      overlay: screenshotPath ? draft.overlay : null,
-      createdAt: nowMs,
-      updatedAt: nowMs,
-    };
+    const measurement = convertDraftToMeasurement(
+      { ...draft, values: { ...values, scan }, screenshotPath },
+      Date.now(),
+    );
     await repository.measurements.write(measurement);
     dispatch(recordsWritten({ measurements: [measurement] }));
     return 'saved';
