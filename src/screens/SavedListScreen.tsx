@@ -1,42 +1,50 @@
-import { useEffect, type ReactElement } from 'react';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useState, type ReactElement } from 'react';
+import { ProjectMenu } from '@/components/saved/ProjectMenu';
+import { ProjectNameSheet } from '@/components/saved/ProjectNameSheet';
+import { SavedContent } from '@/components/saved/SavedContent';
+import { SearchField } from '@/components/saved/SearchField';
+import { UndoBar } from '@/components/saved/UndoBar';
+import { IconButton } from '@/components/ui/IconButton';
 import { TabScreenLayout } from '@/components/ui/TabScreenLayout';
-import { ThemedText } from '@/components/ui/ThemedText';
-import { TOOL_CATALOGUE } from '@/config/tools';
-import {
-  describeMeasurement,
-  getMeasurementToolId,
-} from '@/domain/measurement/describeMeasurement';
-import { formatQuantity } from '@/domain/units/quantity';
-import { useAppDispatch, useAppSelector, useUnitFormat } from '@/hooks/storeHooks';
-import { selectMeasurements } from '@/store/library/librarySelectors';
-import { loadLibrary } from '@/store/library/loadLibrary';
+import type { Project } from '@/domain/measurement/project';
+import { useSavedList } from '@/hooks/saved/useSavedList';
+
+type OpenSheet = { kind: 'newProject' } | { kind: 'projectMenu'; project: Project | null };
 
 export function SavedListScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const measurements = useAppSelector(selectMeasurements);
-  const format = useUnitFormat();
-  useEffect(() => void dispatch(loadLibrary()), [dispatch]);
+  const list = useSavedList();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = (): void => setSheet(null);
+
   return (
-    <TabScreenLayout title="Saved">
-      <ScrollContent>
-        <RowGroup>
-          {measurements.map((measurement) => (
-            <ListRow
-              key={measurement.id}
-              icon={TOOL_CATALOGUE[getMeasurementToolId(measurement)].icon}
-              title={measurement.name}
-              accessory={
-                <ThemedText variant="value" color="accent">
-                  {formatQuantity(describeMeasurement(measurement).headline.quantity, format)}
-                </ThemedText>
-              }
-            />
-          ))}
-        </RowGroup>
-      </ScrollContent>
+    <TabScreenLayout
+      title="Saved"
+      trailing={
+        list.status === 'ready' && (
+          <IconButton
+            icon="tool:folder-plus-outline"
+            label="New project"
+            onPress={() => {
+              // A search would hide the new, empty project.
+              list.changeQuery('');
+              setSheet({ kind: 'newProject' });
+            }}
+          />
+        )
+      }
+    >
+      {(list.hasMeasurements || list.query !== '') && (
+        <SearchField query={list.query} onChange={list.changeQuery} />
+      )}
+      <SavedContent
+        list={list}
+        onOpenProjectMenu={(project) => setSheet({ kind: 'projectMenu', project })}
+      />
+      <UndoBar />
+      {sheet?.kind === 'newProject' && <ProjectNameSheet onClose={closeSheet} />}
+      {sheet?.kind === 'projectMenu' && (
+        <ProjectMenu project={sheet.project} onClose={closeSheet} />
+      )}
     </TabScreenLayout>
   );
 }

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { groupByProject } from '@/domain/library/savedList';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { Project } from '@/domain/measurement/project';
 import type { RootState } from '@/store/storeTypes';
@@ -20,6 +21,11 @@ export const selectMeasurements = createSelector(
 export const selectProjects = createSelector(
   [(state: RootState) => state.library.projects],
   (projects): Project[] => Object.values(projects).sort((a, b) => b.createdAt - a.createdAt),
+);
+
+export const selectProjectGroups = createSelector(
+  [selectMeasurements, selectProjects],
+  groupByProject,
 );
 
 /** The deleted measurements whose Undo is still on offer, oldest deletion first. */

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatusBanner } from '@/components/ui/StatusBanner';
+import { SPACING_SCALE } from '@/theme/tokens';
+
+export function LibraryNotices({ unreadableCount }: { unreadableCount: number }): ReactElement {
+  return (
+    <View style={styles.notices}>
+      {unreadableCount > 0 && (
+        <StatusBanner
+          message={`${unreadableCount} saved ${unreadableCount === 1 ? 'item' : 'items'} could not be read`}
+          detail="Nothing was deleted. Update Truespan, or restore a backup in Settings."
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { paddingHorizontal: SPACING_SCALE.lg, gap: SPACING_SCALE.sm },
+});

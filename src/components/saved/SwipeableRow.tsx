@@ -1,0 +1,91 @@
+/** A measurement row that reveals Delete when it is swiped left. */
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { ThemedText } from '@/components/ui/ThemedText';
+import type { Measurement } from '@/domain/measurement/measurement';
+import { useAppDispatch } from '@/hooks/storeHooks';
+import { usePalette } from '@/hooks/usePalette';
+import { deleteMeasurement } from '@/store/library/deleteMeasurement';
+import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
+import { MeasurementRow } from './MeasurementRow';
+
+type Props = {
+  measurement: Measurement;
+  /** The list holds this state, because it reuses rows and keeps only one of them open. */
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+};
+
+export function SwipeableRow({ measurement, isOpen, onOpenChange }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const palette = usePalette();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const swipeable = swipeableRef.current;
+    return () => swipeable?.close();
+  }, [isOpen]);
+
+  function deleteRow(): void {
+    // The keyboard would cover Undo.
+    Keyboard.dismiss();
+    onOpenChange(false);
+    void dispatch(deleteMeasurement(measurement.id));
+  }
+
+  function renderDeleteButton(): ReactElement {
+    return (
+      <PressableScale
+        aria-label={`Delete ${measurement.name}`}
+        aria-hidden={!isOpen}
+        focusable={isOpen}
+        onPress={deleteRow}
+        style={[styles.deleteButton, { backgroundColor: palette.dangerFill }]}
+      >
+        <AppIcon name="trash" color={palette.onAccentFill} />
+        <ThemedText
+          variant="label"
+          color="onAccentFill"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+        >
+          Delete
+        </ThemedText>
+      </PressableScale>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootFriction={8}
+      renderRightActions={renderDeleteButton}
+      onSwipeableWillOpen={() => onOpenChange(true)}
+      onSwipeableWillClose={() => onOpenChange(false)}
+      containerStyle={styles.container}
+      childrenContainerStyle={styles.content}
+    >
+      <MeasurementRow measurement={measurement} onDelete={deleteRow} />
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginBottom: SPACING_SCALE.sm },
+  content: { marginHorizontal: SPACING_SCALE.lg },
+  deleteButton: {
+    width: 80,
+    marginRight: SPACING_SCALE.lg,
+    // Takes back half of the row's gutter, which leaves the same gap as between rows.
+    marginLeft: -SPACING_SCALE.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING_SCALE.xs,
+    borderRadius: CORNER_RADIUS.lg,
+  },
+});

@@ -1,0 +1,3 @@
+export function formatMeasurementCount(count: number): string {
+  return count === 1 ? '1 measurement' : `${count} measurements`;
+}
