@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusBanner } from '@/components/ui/StatusBanner';
+import { formatCount } from '@/domain/export/formatCount';
 import { SPACING_SCALE } from '@/theme/tokens';
 
 export function LibraryNotices({ unreadableCount }: { unreadableCount: number }): ReactElement {
@@ -8,7 +9,7 @@ export function LibraryNotices({ unreadableCount }: { unreadableCount: number })
     <View style={styles.notices}>
       {unreadableCount > 0 && (
         <StatusBanner
-          message={`${unreadableCount} saved ${unreadableCount === 1 ? 'item' : 'items'} could not be read`}
+          message={`${formatCount(unreadableCount, 'saved item')} could not be read`}
           detail="Nothing was deleted. Update Truespan, or restore a backup in Settings."
         />
       )}

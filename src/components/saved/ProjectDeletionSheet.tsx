@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { ActionButton } from '@/components/ui/ActionButton';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import { formatMeasurementCount } from '@/domain/library/formatMeasurementCount';
+import { formatCount } from '@/domain/export/formatCount';
 import { NO_PROJECT_NAME, type Project } from '@/domain/measurement/project';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
@@ -49,11 +49,11 @@ export function ProjectDeletionSheet({ project, measurementCount, onClose }: Pro
   return (
     <ConfirmationSheet
       title={title}
-      message={`What should happen to its ${formatMeasurementCount(measurementCount)}? Deleting cannot be undone.`}
+      message={`What should happen to its ${formatCount(measurementCount, 'measurement')}? Deleting cannot be undone.`}
       actions={[
         createAction(`Move to “${NO_PROJECT_NAME}”`, 'filled', 'moveMeasurements'),
         createAction(
-          `Delete ${formatMeasurementCount(measurementCount)}`,
+          `Delete ${formatCount(measurementCount, 'measurement')}`,
           'destructive',
           'deleteMeasurements',
         ),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { formatMeasurementCount } from '@/domain/library/formatMeasurementCount';
+import { formatCount } from '@/domain/export/formatCount';
 import { usePalette } from '@/hooks/usePalette';
 import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
 
@@ -18,7 +18,7 @@ export function ProjectHeader({ name, rowCount, onOpenMenu }: Props): ReactEleme
             {name}
           </ThemedText>
           <ThemedText
-            aria-label={formatMeasurementCount(rowCount)}
+            aria-label={formatCount(rowCount, 'measurement')}
             variant="label"
             color="textMuted"
           >

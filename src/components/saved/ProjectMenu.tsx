@@ -4,7 +4,7 @@ import { ProjectExportSheet } from '@/components/export/ProjectExportSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { formatMeasurementCount } from '@/domain/library/formatMeasurementCount';
+import { formatCount } from '@/domain/export/formatCount';
 import { listGroupMeasurements } from '@/domain/library/savedList';
 import { NO_PROJECT_NAME, type Project } from '@/domain/measurement/project';
 import { useAppSelector } from '@/hooks/storeHooks';
@@ -42,7 +42,7 @@ export function ProjectMenu({ project, onClose }: Props): ReactElement {
           <ListRow
             icon="download-outline"
             title="Export"
-            caption={formatMeasurementCount(measurements.length)}
+            caption={formatCount(measurements.length, 'measurement')}
             onPress={() => setAction('export')}
           />
         )}
