@@ -13,6 +13,9 @@ import { useAppSelector } from '@/hooks/storeHooks';
 import { selectProjects } from '@/store/library/librarySelectors';
 import { SPACING_SCALE } from '@/theme/tokens';
 
+// The navigation bar can truncate a longer name, so the card repeats it in full.
+const MAX_TITLE_LENGTH = 16;
+
 function LabelledText({ label, text }: { label: string; text: string }): ReactElement {
   return (
     <View accessible style={styles.field}>
@@ -35,6 +38,9 @@ export function DetailsCard({ measurement }: { measurement: Measurement }): Reac
         title={title}
         caption={formatDayAndTime(measurement.createdAt)}
       />
+      {measurement.name.length > MAX_TITLE_LENGTH && (
+        <LabelledText label="Name" text={measurement.name} />
+      )}
       <LabelledText label="Project" text={project?.name ?? NO_PROJECT_NAME} />
       {measurement.note !== '' && <LabelledText label="Note" text={measurement.note} />}
     </RowGroup>

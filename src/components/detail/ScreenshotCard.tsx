@@ -28,7 +28,12 @@ function FullScreenViewer({
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   return (
-    <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.viewer}>
         <StatusBar hidden />

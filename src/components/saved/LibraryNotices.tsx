@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FreeSaveUsage } from '@/components/pro/FreeSaveUsage';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { formatCount } from '@/domain/export/formatCount';
 import { SPACING_SCALE } from '@/theme/tokens';
 
-export function LibraryNotices({ unreadableCount }: { unreadableCount: number }): ReactElement {
+type Props = { unreadableCount: number; hasMeasurements: boolean };
+
+export function LibraryNotices({ unreadableCount, hasMeasurements }: Props): ReactElement {
   return (
     <View style={styles.notices}>
       {unreadableCount > 0 && (
@@ -13,6 +16,7 @@ export function LibraryNotices({ unreadableCount }: { unreadableCount: number })
           detail="Nothing was deleted. Update Truespan, or restore a backup in Settings."
         />
       )}
+      {hasMeasurements && <FreeSaveUsage />}
     </View>
   );
 }

@@ -37,7 +37,9 @@ export function SavedContent({ list, onOpenProjectMenu }: Props): ReactElement {
     );
   }
 
-  const notices = <LibraryNotices unreadableCount={list.unreadableCount} />;
+  const notices = (
+    <LibraryNotices unreadableCount={list.unreadableCount} hasMeasurements={hasMeasurements} />
+  );
   if (items.length === 0 && !hasMeasurements) {
     return (
       <>

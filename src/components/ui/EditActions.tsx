@@ -39,7 +39,12 @@ export function EditActions({
         />
       )}
       <View style={styles.buttons}>
-        <ActionButton label="Cancel" variant="neutral" onPress={requestClose} style={styles.button} />
+        <ActionButton
+          label="Cancel"
+          variant="neutral"
+          onPress={requestClose}
+          style={styles.button}
+        />
         <ActionButton
           label={submitLabel}
           isBusy={isSubmitting}

@@ -16,7 +16,11 @@ function clampTranslation(translation: number, frameLength: number, scale: numbe
 }
 
 /** Moves the picture by `change`, without exposing an edge. */
-export function applyPan(zoom: ZoomTransform, change: ScreenPoint, size: ScreenSize): ZoomTransform {
+export function applyPan(
+  zoom: ZoomTransform,
+  change: ScreenPoint,
+  size: ScreenSize,
+): ZoomTransform {
   'worklet';
   return {
     x: clampTranslation(zoom.x + change.x, size.width, zoom.scale),
