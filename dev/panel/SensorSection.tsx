@@ -2,9 +2,9 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { formatAngleDeg } from '@/domain/units/formatting';
 import type { Control } from '@dev/control';
-import { DISPLAY_PRESETS } from '@dev/fakeSensorServices';
 import type { SimulatedServices } from '@dev/simulatedServices';
 import { reverseAttitude, type PhoneAttitude } from '@dev/simulation/accelerometer';
+import { DISPLAY_PRESETS } from '@dev/simulation/displayPresets';
 import { PanelButton, PanelChoice, PanelRow } from './PanelControls';
 
 const SUPPORTS: Record<string, PhoneAttitude['support']> = {

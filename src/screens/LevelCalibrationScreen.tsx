@@ -1,3 +1,80 @@
-export function LevelCalibrationScreen(): null {
-  return null;
+/** Guides the user through a reversal calibration of one pose. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReversalStep } from '@/components/level/ReversalStep';
+import { SensorProblemMessage } from '@/components/level/SensorProblemMessage';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { DisplayWakeLock } from '@/components/ui/DisplayWakeLock';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import type { RootScreenProps } from '@/config/routes';
+import { getPoseName } from '@/domain/level/levelCalibration';
+import { formatAngleDeg } from '@/domain/units/formatting';
+import { useReversalCalibration } from '@/hooks/level/useReversalCalibration';
+import { SPACING_SCALE } from '@/theme/tokens';
+
+const TITLE = 'Improve accuracy';
+
+export function LevelCalibrationScreen({
+  navigation,
+}: RootScreenProps<'LevelCalibration'>): ReactElement {
+  const reversal = useReversalCalibration();
+  const { sensor, phase, firstReading, result } = reversal;
+
+  if (result) {
+    const biasText = formatAngleDeg(Math.abs(result.bias.angleDeg));
+    const slopeText = formatAngleDeg(Math.abs(result.surface.angleDeg));
+    return (
+      <ScreenLayout title={TITLE}>
+        <StateMessage
+          icon="checkmark-circle"
+          tone="success"
+          title={`Corrected by ${biasText}`}
+          message={`That was this phone’s own error ${getPoseName(result.bias)}, and the levels now remove it. The surface slopes by ${slopeText}.`}
+          actions={[
+            { label: 'Done', onPress: () => navigation.isFocused() && navigation.goBack() },
+            { label: 'Correct another position', variant: 'tinted', onPress: reversal.startOver },
+          ]}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  if (sensor.problem) {
+    return (
+      <ScreenLayout title={TITLE}>
+        <SensorProblemMessage sensor={sensor} />
+      </ScreenLayout>
+    );
+  }
+
+  const readingLabel = firstReading ? 'Take second reading' : 'Take first reading';
+  return (
+    <ScreenLayout
+      title={TITLE}
+      footer={
+        <View style={styles.actions}>
+          {firstReading && (
+            <ActionButton
+              label="Start over"
+              variant="plain"
+              isCompact
+              onPress={reversal.startOver}
+            />
+          )}
+          <ActionButton
+            label={phase === 'idle' ? readingLabel : 'Measuring'}
+            isBusy={phase !== 'idle'}
+            hasHaptic={false}
+            onPress={reversal.startReading}
+          />
+        </View>
+      }
+    >
+      <ReversalStep reversal={reversal} />
+      {sensor.isRunning && <DisplayWakeLock />}
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({ actions: { flex: 1, gap: SPACING_SCALE.xs } });

@@ -1,0 +1,114 @@
+/** The level's calibration status, and its Calibrate and Lock buttons. */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { AppIcon } from '@/components/ui/AppIcon';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { ThemedText } from '@/components/ui/ThemedText';
+import type { LevelTool } from '@/hooks/level/useLevel';
+import { PaletteContext, usePalette } from '@/hooks/usePalette';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { ACTIVE_TOGGLE_PALETTE } from '@/theme/levelColors';
+import { CORNER_RADIUS, MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING_SCALE } from '@/theme/tokens';
+
+const MIN_WIDE_SCREEN_WIDTH = 375;
+
+type Props = { level: LevelTool };
+
+function CalibrationStatus({ level: { zeroedPoses, resetOffsets } }: Props): ReactElement {
+  const palette = usePalette();
+  const navigation = useRootNavigation();
+  const pillStyle = [styles.pill, { backgroundColor: palette.card }];
+  const labelProps = { variant: 'label', maxFontSizeMultiplier: MAX_FONT_SCALE.display } as const;
+  if (zeroedPoses === null) {
+    return (
+      <PressableScale
+        aria-label="Improve accuracy"
+        onPress={() => navigation.navigate('LevelCalibration')}
+        style={pillStyle}
+      >
+        <AppIcon name="sync" color={palette.accent} size={18} />
+        <ThemedText {...labelProps} color="accent">
+          Improve accuracy
+        </ThemedText>
+      </PressableScale>
+    );
+  }
+  return (
+    <View style={pillStyle}>
+      <ThemedText {...labelProps}>Calibrated</ThemedText>
+      <ThemedText {...labelProps} color="textMuted" numberOfLines={1} style={styles.poses}>
+        {zeroedPoses}
+      </ThemedText>
+      <PressableScale aria-label="Reset" onPress={resetOffsets} style={styles.reset}>
+        <ThemedText {...labelProps} color="accent" style={styles.resetLabel}>
+          Reset
+        </ThemedText>
+      </PressableScale>
+    </View>
+  );
+}
+
+export function LevelControls({ level }: Props): ReactElement {
+  const palette = usePalette();
+  const isWide = useSafeAreaFrame().width >= MIN_WIDE_SCREEN_WIDTH;
+  const { isLocked } = level;
+  const lockIcon = isLocked ? 'lock-closed' : 'lock-open-outline';
+  const buttonProps = {
+    variant: 'neutral',
+    isDisabled: !level.hasReading,
+    isCompact: !isWide,
+    hasHaptic: false,
+    style: styles.button,
+  } as const;
+  return (
+    <View style={styles.controls}>
+      <CalibrationStatus level={level} />
+      <View style={styles.buttons}>
+        <ActionButton
+          {...buttonProps}
+          label="Calibrate"
+          icon={isWide ? 'locate-outline' : undefined}
+          onPress={level.calibrate}
+        />
+        <PaletteContext value={isLocked ? ACTIVE_TOGGLE_PALETTE : palette}>
+          <ActionButton
+            {...buttonProps}
+            label={isLocked ? 'Unlock' : 'Lock reading'}
+            icon={isWide || isLocked ? lockIcon : undefined}
+            onPress={() => level.setLocked(!isLocked)}
+          />
+        </PaletteContext>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: SPACING_SCALE.md,
+    paddingHorizontal: SPACING_SCALE.lg,
+    paddingVertical: SPACING_SCALE.md,
+  },
+  buttons: { flexDirection: 'row', gap: SPACING_SCALE.md },
+  button: { flex: 1 },
+  pill: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING_SCALE.sm,
+    paddingHorizontal: SPACING_SCALE.lg,
+    borderRadius: CORNER_RADIUS.full,
+  },
+  poses: { flexShrink: 1, fontWeight: '400' },
+  reset: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  resetLabel: { textDecorationLine: 'underline' },
+});
