@@ -9,6 +9,7 @@ import { createGlRenderer } from '@/components/viewer/createGlRenderer';
 import type { CameraPose } from '@/domain/ar/arTypes';
 import { addVectors } from '@/domain/geometry/vec3';
 import type { RoomViewProps } from '@dev/fakeArService';
+import { readFrameAsJpeg } from '@dev/fakeGlCaptureService';
 import { FIELD_OF_VIEW_DEG } from '@dev/simulation/viewpoint';
 import { createRoomScene } from './roomScene';
 import { turnPhone, walkPhone } from './walking';
@@ -39,10 +40,7 @@ function drawPose(drawing: Drawing, pose: CameraPose): void {
 async function captureJpeg(drawing: Drawing | null): Promise<Uint8Array> {
   if (!drawing) throw new Error('The GL context of the simulated room is not ready');
   renderDrawing(drawing);
-  const { uri } = await GLView.takeSnapshotAsync(drawing.gl, { format: 'jpeg', compress: 0.85 });
-  // The snapshot is a file URI on a phone and a Blob in a browser.
-  const response = typeof uri === 'string' ? await fetch(uri) : new Response(uri);
-  return new Uint8Array(await response.arrayBuffer());
+  return readFrameAsJpeg(drawing.gl);
 }
 
 export function GlRoomView({ ref, controls }: RoomViewProps): ReactElement {

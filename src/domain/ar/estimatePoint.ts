@@ -38,7 +38,7 @@ const CORRELATED_SAMPLE_COUNT = 4;
 // The scatter that is assumed until the hits show their own, as a fraction of the distance.
 const PRIOR_RELATIVE_SCATTER = 0.009;
 const PRIOR_WEIGHT = 3;
-const COVERAGE_FACTOR = 1.9;
+const COVERAGE_FACTOR = 2.05;
 
 function getRayDirection(sample: HitSample): Vec3 {
   return normalizeVector(subtractVectors(sample.position, sample.cameraPosition));

@@ -3,11 +3,10 @@ import { isInsideOutline, type FloorPoint } from '@/domain/geometry/floorPoint';
 import { getPlaneAxes, type Plane } from '@/domain/geometry/plane';
 import { clampNumber } from '@/domain/geometry/scalar';
 import {
-  addScaledVector,
   getDistance,
   getDotProduct,
   getMeanVector,
-  subtractVectors,
+  interpolateVectors,
   type Vec3,
 } from '@/domain/geometry/vec3';
 
@@ -38,19 +37,36 @@ function getRegionIndex(plane: BoundedPlane): RegionIndex {
   return index;
 }
 
-function getClosestSegmentPoint(point: Vec3, start: Vec3, end: Vec3): Vec3 {
-  const direction = subtractVectors(end, start);
-  const squaredLength = getDotProduct(direction, direction);
-  if (squaredLength === 0) return start;
-  const fraction = getDotProduct(subtractVectors(point, start), direction) / squaredLength;
-  return addScaledVector(start, direction, clampNumber(fraction, 0, 1));
-}
-
-/** For each boundary edge, its closest point to `point`. */
-export function getClosestBoundaryPoints(point: Vec3, { boundary }: BoundedPlane): Vec3[] {
-  return boundary.map((start, index) =>
-    getClosestSegmentPoint(point, start, boundary[(index + 1) % boundary.length]),
-  );
+/** The point of the boundary that is closest to `point`, and their distance within the plane. */
+export function findClosestBoundaryPoint(
+  point: Vec3,
+  plane: BoundedPlane,
+): { position: Vec3; distanceM: number } {
+  const { toPlanePoint, outline } = getRegionIndex(plane);
+  const { x, z } = toPlanePoint(point);
+  let closest = { index: 0, fraction: 0, squaredDistance: Infinity };
+  for (let index = 0; index < outline.length; index++) {
+    const start = outline[index];
+    const end = outline[(index + 1) % outline.length];
+    const edgeX = end.x - start.x;
+    const edgeZ = end.z - start.z;
+    const projection =
+      ((x - start.x) * edgeX + (z - start.z) * edgeZ) / (edgeX * edgeX + edgeZ * edgeZ);
+    const fraction = clampNumber(projection, 0, 1);
+    const offsetX = start.x + edgeX * fraction - x;
+    const offsetZ = start.z + edgeZ * fraction - z;
+    const squaredDistance = offsetX * offsetX + offsetZ * offsetZ;
+    if (squaredDistance < closest.squaredDistance) closest = { index, fraction, squaredDistance };
+  }
+  const { boundary } = plane;
+  return {
+    position: interpolateVectors(
+      boundary[closest.index],
+      boundary[(closest.index + 1) % boundary.length],
+      closest.fraction,
+    ),
+    distanceM: Math.sqrt(closest.squaredDistance),
+  };
 }
 
 /** Whether `point`, which lies on or near `plane`, is inside its boundary or within `marginM` of it. */
@@ -58,8 +74,8 @@ export function isNearRegion(point: Vec3, plane: BoundedPlane, marginM: number):
   if (plane.boundary.length < 3) return false;
   const { center, radiusM, toPlanePoint, outline } = getRegionIndex(plane);
   if (getDistance(point, center) > radiusM + marginM) return false;
-  if (isInsideOutline(toPlanePoint(point), outline)) return true;
-  return getClosestBoundaryPoints(point, plane).some(
-    (closest) => getDistance(point, closest) <= marginM,
+  return (
+    isInsideOutline(toPlanePoint(point), outline) ||
+    findClosestBoundaryPoint(point, plane).distanceM <= marginM
   );
 }

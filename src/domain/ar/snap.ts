@@ -13,7 +13,7 @@ import {
   type Vec3,
 } from '@/domain/geometry/vec3';
 import type { TrackedPlane } from './arTypes';
-import { getClosestBoundaryPoints, isNearRegion } from './planeRegion';
+import { findClosestBoundaryPoint, isNearRegion } from './planeRegion';
 
 export type SnapKind = 'point' | 'corner' | 'edge';
 export type SnapResult = { position: Vec3; kind: SnapKind };
@@ -91,37 +91,42 @@ function listCandidates(position: Vec3, { planes, placedPositions }: SnapSources
       for (const third of laterPlanes.slice(secondIndex + 1))
         addCandidate(intersectThreePlanes(first, second, third), 'intersectionCorner');
     });
+    const edgePoint = findClosestBoundaryPoint(position, first);
+    if (edgePoint.distanceM > SNAP_RADIUS_M) return;
+    addCandidate(edgePoint.position, 'boundaryEdge');
     first.boundary.forEach((vertex, index) => {
       if (getDistance(position, vertex) <= SNAP_RADIUS_M && isBoundaryCorner(first.boundary, index))
         addCandidate(vertex, 'boundaryCorner');
     });
-    for (const edgePoint of getClosestBoundaryPoints(position, first))
-      addCandidate(edgePoint, 'boundaryEdge');
   });
   return candidates;
 }
 
 /**
- * Where the aim ray passes each plane's region on its way to `aimPosition`. A ray that just misses
- * a table's corner hits the floor far behind it, yet the user means the corner.
+ * Where the aim ray first passes a plane's region on its way to `aimPosition`. A ray that just
+ * misses a table's corner hits the floor far behind it, yet the user means the corner.
  */
-function listRayPositions(aimPosition: Vec3, cameraPosition: Vec3, planes: TrackedPlane[]): Vec3[] {
+function findFirstRayPosition(
+  aimPosition: Vec3,
+  cameraPosition: Vec3,
+  planes: TrackedPlane[],
+): Vec3 | null {
   const ray = {
     origin: cameraPosition,
     direction: normalizeVector(subtractVectors(aimPosition, cameraPosition)),
   };
-  const maxDistanceM = getDistance(aimPosition, cameraPosition) + DEPTH_TOLERANCE_M;
-  const positions: Vec3[] = [];
+  let nearestDistanceM = getDistance(aimPosition, cameraPosition) + DEPTH_TOLERANCE_M;
+  let nearestPosition: Vec3 | null = null;
   for (const plane of planes) {
     const position = intersectRayWithPlane(ray, plane);
-    if (
-      position &&
-      getDistance(position, cameraPosition) <= maxDistanceM &&
-      isNearRegion(position, plane, SNAP_RADIUS_M)
-    )
-      positions.push(position);
+    if (!position) continue;
+    const distanceM = getDistance(position, cameraPosition);
+    if (distanceM < nearestDistanceM && isNearRegion(position, plane, SNAP_RADIUS_M)) {
+      nearestDistanceM = distanceM;
+      nearestPosition = position;
+    }
   }
-  return positions;
+  return nearestPosition;
 }
 
 /** The best target within 20 mm of the aim, or null. */
@@ -130,7 +135,8 @@ export function findSnapTarget(
   cameraPosition: Vec3,
   sources: SnapSources,
 ): SnapResult | null {
-  const [best] = [aimPosition, ...listRayPositions(aimPosition, cameraPosition, sources.planes)]
+  const rayPosition = findFirstRayPosition(aimPosition, cameraPosition, sources.planes);
+  const [best] = (rayPosition ? [aimPosition, rayPosition] : [aimPosition])
     .flatMap((position) => listCandidates(position, sources))
     .sort((a, b) => a.rank - b.rank || a.distanceM - b.distanceM);
   return best ? { position: best.position, kind: best.kind } : null;

@@ -25,11 +25,15 @@ export function getSignedArea(corners: FloorPoint[]): number {
 
 export function isInsideOutline(point: FloorPoint, corners: FloorPoint[]): boolean {
   let isInside = false;
-  corners.forEach((start, index) => {
-    const end = corners[(index + 1) % corners.length];
-    if (start.z > point.z === end.z > point.z) return;
-    const crossingX = start.x + ((point.z - start.z) / (end.z - start.z)) * (end.x - start.x);
-    if (point.x < crossingX) isInside = !isInside;
-  });
+  let start = corners[corners.length - 1];
+  for (const end of corners) {
+    const spansPoint = start.z > point.z !== end.z > point.z;
+    if (
+      spansPoint &&
+      point.x < start.x + ((point.z - start.z) / (end.z - start.z)) * (end.x - start.x)
+    )
+      isInside = !isInside;
+    start = end;
+  }
   return isInside;
 }

@@ -4,7 +4,6 @@ import {
   getCrossProduct,
   getDotProduct,
   normalizeVector,
-  subtractVectors,
   UP,
   type Vec3,
 } from './vec3';
@@ -15,8 +14,12 @@ export type Ray = { origin: Vec3; direction: Vec3 };
 const PARALLEL_TOLERANCE = 1e-6;
 
 /** Positive on the side that `plane.normal` points to. */
-export function getSignedPlaneDistance(point: Vec3, plane: Plane): number {
-  return getDotProduct(subtractVectors(point, plane.origin), plane.normal);
+export function getSignedPlaneDistance(point: Vec3, { origin, normal }: Plane): number {
+  return (
+    (point.x - origin.x) * normal.x +
+    (point.y - origin.y) * normal.y +
+    (point.z - origin.z) * normal.z
+  );
 }
 
 export function projectOntoPlane(point: Vec3, plane: Plane): Vec3 {

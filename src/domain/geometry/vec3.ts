@@ -34,11 +34,14 @@ export function getCrossProduct(a: Vec3, b: Vec3): Vec3 {
 }
 
 export function getMagnitude(vector: Vec3): number {
-  return Math.hypot(vector.x, vector.y, vector.z);
+  return Math.sqrt(vector.x * vector.x + vector.y * vector.y + vector.z * vector.z);
 }
 
 export function getDistance(a: Vec3, b: Vec3): number {
-  return Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  const z = a.z - b.z;
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 /** Returns the unit vector, or the zero vector unchanged. */

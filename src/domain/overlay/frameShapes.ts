@@ -16,6 +16,8 @@ import type { ScreenRect, ScreenSize } from './screenOverlay';
 const SEARCHING_RADIUS = 30;
 // Labels keep this clear of the centre, so they never hide what the user aims at.
 const AIM_CLEARANCE = 16;
+// More labels than this hide the camera image. The panel lists every length.
+const MAX_LIVE_LABEL_COUNT = 10;
 
 export function buildSearchingReticle({ width, height }: ScreenSize): PathShape[] {
   const ring = createCirclePath({ x: width / 2, y: height / 2 }, SEARCHING_RADIUS);
@@ -59,11 +61,9 @@ export function buildFrameShapes(
     width: 2 * AIM_CLEARANCE,
     height: 2 * AIM_CLEARANCE,
   };
-  const { paths, labels } = buildOverlayShapes(
-    projectScene(scene, camera),
-    format,
-    labelBounds,
-    scene.reticle === 'hidden' ? [] : [aimRect],
-  );
+  const { paths, labels } = buildOverlayShapes(projectScene(scene, camera), format, labelBounds, {
+    obstacles: scene.reticle === 'hidden' ? [] : [aimRect],
+    maxLabelCount: MAX_LIVE_LABEL_COUNT,
+  });
   return { paths: [...paths, ...buildReticle(scene.reticle, camera)], labels };
 }

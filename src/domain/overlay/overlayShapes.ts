@@ -24,6 +24,13 @@ export type LabelStyle = { fontSize: number; color: string; backgroundColor: str
 export type LabelShape = ScreenRect & LabelStyle & { text: string };
 export type OverlayShapes = { paths: PathShape[]; labels: LabelShape[] };
 
+type LabelOptions = {
+  /** Areas that no label may cover. */
+  obstacles?: ScreenRect[];
+  /** Beyond this, the earliest segments go without a label. */
+  maxLabelCount?: number;
+};
+
 const { tape, ink, white, overlayHalo, overlayAreaFill, overlayScreenFill, cameraControl } =
   FIXED_COLORS;
 
@@ -96,7 +103,7 @@ function buildLabels(
   overlay: ScreenOverlay,
   format: UnitFormat,
   bounds: ScreenRect,
-  obstacles: ScreenRect[],
+  { obstacles = [], maxLabelCount = Infinity }: LabelOptions,
 ): LabelShape[] {
   const requests: (LabelRequest & { text: string; style: LabelStyle })[] = [];
   function addRequest(
@@ -122,6 +129,7 @@ function buildLabels(
       addRequest(label, LABEL_STYLES[style], center, center);
   }
   for (const { start, end, style, label } of [...overlay.segments].reverse()) {
+    if (requests.length === maxLabelCount) break;
     const visiblePart = label && clipSegment(start, end, bounds);
     if (visiblePart) addRequest(label, LABEL_STYLES[style], visiblePart[0], visiblePart[1]);
   }
@@ -133,15 +141,15 @@ function buildLabels(
   return labels;
 }
 
-/** Labels stay inside `labelBounds` and clear of `obstacles`. */
+/** Labels stay inside `labelBounds`. */
 export function buildOverlayShapes(
   overlay: ScreenOverlay,
   format: UnitFormat,
   labelBounds: ScreenRect,
-  obstacles: ScreenRect[] = [],
+  labelOptions: LabelOptions = {},
 ): OverlayShapes {
   return {
     paths: buildPaths(overlay),
-    labels: buildLabels(overlay, format, labelBounds, obstacles),
+    labels: buildLabels(overlay, format, labelBounds, labelOptions),
   };
 }
