@@ -126,6 +126,15 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/theme/**'], rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX] } },
+  {
+    // `require` defers a module's evaluation until its first use.
+    files: [
+      'src/navigation/RootNavigator.tsx',
+      'src/native/ar/viroArService.tsx',
+      '**/__tests__/**',
+    ],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   ...LAYERS.map(restrictLayer),
   restrictImports(
     'native',

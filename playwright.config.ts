@@ -1,14 +1,7 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/findChromium';
 
 const port = Number(process.env.PREVIEW_PORT ?? 8099);
-
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execSync('command -v chromium || command -v chromium-browser', { encoding: 'utf8' }).trim()
-  );
-}
 
 export default defineConfig({
   testDir: 'e2e',

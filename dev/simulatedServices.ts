@@ -48,6 +48,7 @@ export function createSimulatedServices({
   files,
 }: SimulationOptions): SimulatedServices {
   const noise = createControl<NoiseProfile>(NOISE_PROFILES.none);
+  const network = createFakeNetworkService();
   const storageFaults = createStorageFaults();
   const fileStore = createFakeFileStore(storageFaults, files);
   return {
@@ -58,9 +59,9 @@ export function createSimulatedServices({
     glCapture: createFakeGlCaptureService(fileStore),
     haptics: createFakeHapticsService(),
     keyValueStore: createFakeKeyValueStore(storageFaults, entries),
-    network: createFakeNetworkService(),
+    network,
     permissions: createFakePermissionService(),
-    purchases: createFakePurchaseService(),
+    purchases: createFakePurchaseService(network.connection),
     noise,
     storageFaults,
   };

@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- getComponent defers evaluation with require */
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';

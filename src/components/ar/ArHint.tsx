@@ -19,7 +19,7 @@ type Hint = { message: string; detail?: string; kind: keyof typeof HINT_ICONS };
 const HINT_ICONS = {
   searching: { name: 'phone-portrait-outline', color: FIXED_COLORS.white },
   instruction: { name: 'locate-outline', color: FIXED_COLORS.white },
-  snapped: { name: 'checkmark-circle', color: CAMERA_PALETTE.success },
+  confirmation: { name: 'checkmark-circle', color: CAMERA_PALETTE.success },
   warning: { name: 'warning', color: CAMERA_PALETTE.warning },
 } satisfies Record<string, { name: IconName; color: string }>;
 
@@ -34,6 +34,8 @@ export type ArHintProps = {
   session: ArSession;
   /** What to do next. Shown when nothing more urgent applies. */
   instruction: string;
+  /** Good news, shown in place of the instruction. */
+  confirmation?: string | null;
   warning?: string | null;
   placement?: PlacementControls;
   /** Pass while the reticle is in use, for snap feedback and for distance and angle hints. */
@@ -41,7 +43,7 @@ export type ArHintProps = {
 };
 
 function selectHint(
-  { session, instruction, warning, placement, aim }: ArHintProps,
+  { session, instruction, confirmation, warning, placement, aim }: ArHintProps,
   snapKind: SnapKind | null,
 ): Hint {
   const { phase, problem } = session.status;
@@ -64,8 +66,9 @@ function selectHint(
   if (placement?.hasSurfaceShifted)
     return { kind: 'warning', message: 'The surface shifted', detail: 'Measure again to be sure' };
   if (aim && problemMessage) return { kind: 'warning', message: problemMessage };
-  return snapKind
-    ? { kind: 'snapped', message: `Snapped to ${snapKind}` }
+  if (snapKind) return { kind: 'confirmation', message: `Snapped to ${snapKind}` };
+  return confirmation
+    ? { kind: 'confirmation', message: confirmation }
     : { kind: 'instruction', message: instruction };
 }
 

@@ -11,9 +11,15 @@ import { ArCameraLayout, type ArCameraLayoutProps } from './ArCameraLayout';
 type Props = ArCameraLayoutProps & {
   /** Adds the Save sheet, and a confirmation before leaving with unsaved work. */
   save?: ArSave;
+  /** Work other than placed points and saveable values, such as a typed length. */
+  hasUnsavedInput?: boolean;
 };
 
-export function ArScreenFrame({ save, ...layoutProps }: Props): ReactElement {
+export function ArScreenFrame({
+  save,
+  hasUnsavedInput = false,
+  ...layoutProps
+}: Props): ReactElement {
   const { session, title, placement } = layoutProps;
   const hasPoints = placement !== undefined && placement.points.length > 0;
   return (
@@ -41,7 +47,7 @@ export function ArScreenFrame({ save, ...layoutProps }: Props): ReactElement {
         <>
           <SaveSheet flow={save.flow} />
           <LeaveConfirmation
-            hasUnsavedWork={hasPoints || save.canSave}
+            hasUnsavedWork={hasPoints || hasUnsavedInput || save.canSave}
             onDiscard={save.flow.discard}
           />
         </>

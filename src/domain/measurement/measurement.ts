@@ -1,7 +1,7 @@
 /** The values that a tool produces, and the record that stores them. */
 import * as v from 'valibot';
 import { screenOverlaySchema } from '@/domain/overlay/screenOverlay';
-import { roomPlanSchema } from '@/domain/room/roomPlan';
+import { isConsistentPlan, roomPlanSchema } from '@/domain/room/roomPlan';
 import {
   countSchema,
   finiteNumberSchema,
@@ -44,7 +44,7 @@ export const measurementValuesSchema = v.object({
   /** Height of a TV's centre above the floor. */
   centerHeightMm: v.nullable(magnitudeSchema),
   points: v.array(pointSchema),
-  roomPlan: v.nullable(roomPlanSchema),
+  roomPlan: v.nullable(v.pipe(roomPlanSchema, v.check(isConsistentPlan))),
   scan: v.nullable(scanSchema),
 });
 
@@ -61,7 +61,12 @@ export const measurementSchema = v.object({
   ...measurementDetailsSchema.entries,
   ...measurementValuesSchema.entries,
   points: v.array(v.object({ ...childRecordEntries, index: countSchema, ...pointSchema.entries })),
-  roomPlan: v.nullable(v.object({ ...childRecordEntries, ...roomPlanSchema.entries })),
+  roomPlan: v.nullable(
+    v.pipe(
+      v.object({ ...childRecordEntries, ...roomPlanSchema.entries }),
+      v.check((plan) => isConsistentPlan(plan)),
+    ),
+  ),
   scan: v.nullable(v.object({ ...childRecordEntries, ...scanSchema.entries })),
   screenshotPath: v.nullable(relativePathSchema),
   overlay: v.nullable(screenOverlaySchema),

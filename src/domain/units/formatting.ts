@@ -101,6 +101,16 @@ export function formatUncertaintyMm(uncertaintyMm: number, { unit }: UnitFormat)
   return `± ${(Math.ceil(uncertaintyMm / stepMm) * stepMm) / MM_PER_CM} cm`;
 }
 
+/** Rounds up. The large unit is used from 0.01 m² or 0.1 ft², so that it matches the area's. */
+export function formatUncertaintyMm2(uncertaintyMm2: number, { unit }: UnitFormat): string {
+  const { small, large } = AREA_UNITS[unit];
+  const decimalCount = unit === 'metric' ? 2 : 1;
+  const largeAmount = new BigNumber(uncertaintyMm2).div(large.sideMm ** 2);
+  if (largeAmount.shiftedBy(decimalCount).gte(1))
+    return `± ${largeAmount.toFixed(decimalCount, BigNumber.ROUND_UP)} ${large.symbol}`;
+  return `± ${Math.ceil(uncertaintyMm2 / small.sideMm ** 2)} ${small.symbol}`;
+}
+
 /** Whether the displayed `lengthsMm` add up to something other than their displayed sum. */
 export function hasRoundingMismatch(
   lengthsMm: number[],

@@ -7,6 +7,7 @@ import {
   formatDecimal,
   formatLengthMm,
   formatUncertaintyMm,
+  formatUncertaintyMm2,
 } from './formatting';
 import { getOtherUnitFormat, MM_PER_INCH, type UnitFormat } from './units';
 
@@ -58,5 +59,6 @@ export function formatQuantityInOtherUnit(quantity: Quantity, format: UnitFormat
 /** Formats `uncertainty` as "± …". */
 export function formatUncertainty(uncertainty: Quantity, format: UnitFormat): string {
   if (uncertainty.kind === 'length') return formatUncertaintyMm(uncertainty.lengthMm, format);
-  return `± ${formatQuantity(uncertainty, { ...format, precision: 2 })}`;
+  if (uncertainty.kind === 'area') return formatUncertaintyMm2(uncertainty.areaMm2, format);
+  return `± ${formatQuantity(uncertainty, format)}`;
 }

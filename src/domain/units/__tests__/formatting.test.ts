@@ -4,6 +4,7 @@ import {
   formatAreaMm2,
   formatLengthMm,
   formatUncertaintyMm,
+  formatUncertaintyMm2,
   hasRoundingMismatch,
 } from '../formatting';
 
@@ -92,6 +93,15 @@ test.each([
   [52, IMPERIAL, '± 2 1/4″'],
 ])('formatUncertaintyMm rounds %d mm up', (uncertaintyMm, format, expectedText) => {
   expect(formatUncertaintyMm(uncertaintyMm, format)).toBe(expectedText);
+});
+
+test.each([
+  [103_400, METRIC, '± 0.11 m²'],
+  [1_010, METRIC, '± 11 cm²'],
+  [103_400, IMPERIAL, '± 1.2 ft²'],
+  [1_010, IMPERIAL, '± 2 in²'],
+])('formatUncertaintyMm2 rounds %d mm² up', (uncertaintyMm2, format, expectedText) => {
+  expect(formatUncertaintyMm2(uncertaintyMm2, format)).toBe(expectedText);
 });
 
 describe('hasRoundingMismatch', () => {
