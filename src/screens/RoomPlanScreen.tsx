@@ -1,3 +1,74 @@
-export function RoomPlanScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { PlanActions } from '@/components/room/PlanActions';
+import { PlanCard } from '@/components/room/PlanCard';
+import { PlanDetails } from '@/components/room/PlanDetails';
+import { PlanSheets } from '@/components/room/PlanSheets';
+import { LeaveConfirmation } from '@/components/save/LeaveConfirmation';
+import { SaveSheet } from '@/components/save/SaveSheet';
+import { ActionButton } from '@/components/ui/ActionButton';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { StateMessage } from '@/components/ui/StateMessage';
+import type { RootScreenProps } from '@/config/routes';
+import { useRoomPlan } from '@/hooks/room/useRoomPlan';
+
+export function RoomPlanScreen({ route, navigation }: RootScreenProps<'RoomPlan'>): ReactElement {
+  const state = useRoomPlan(route.params);
+  const { plan, measurement, saveFlow, openSheet } = state;
+
+  if (!plan) {
+    return (
+      <ScreenLayout title="Room plan">
+        <StateMessage
+          icon="tool:floor-plan"
+          tone="muted"
+          title="This plan is gone"
+          message="It was deleted or discarded."
+          actions={[{ label: 'Go back', onPress: navigation.goBack }]}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      title={measurement?.name ?? 'New room'}
+      trailing={
+        <IconButton
+          icon="share-outline"
+          label="Export"
+          onPress={() => openSheet({ kind: 'export' })}
+        />
+      }
+      footer={
+        measurement ? (
+          <ActionButton
+            label="Done"
+            variant="tinted"
+            onPress={() => navigation.isFocused() && navigation.goBack()}
+            style={styles.footerButton}
+          />
+        ) : (
+          <ActionButton
+            label="Save to project"
+            onPress={saveFlow.openSheet}
+            style={styles.footerButton}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        <PlanCard plan={plan} state={state} />
+        <PlanActions onOpenSheet={openSheet} />
+        <PlanDetails plan={plan} state={state} />
+      </ScrollContent>
+      <PlanSheets plan={plan} state={state} />
+      <SaveSheet flow={saveFlow} />
+      <LeaveConfirmation hasUnsavedWork={state.hasUnsavedWork} onDiscard={saveFlow.discard} />
+    </ScreenLayout>
+  );
 }
+
+const styles = StyleSheet.create({ footerButton: { flex: 1 } });

@@ -7,7 +7,7 @@ import type { PlanDrawing } from '@/domain/room/drawing/planDrawing';
 import { stylePlanLabels, stylePlanPaths, type StyledLabel } from '@/domain/room/drawing/planStyle';
 import {
   getCanvasOrigin,
-  getFittedViewport,
+  getPlanViewport,
   type PlanViewport,
 } from '@/domain/room/drawing/planViewport';
 import { usePalette } from '@/hooks/usePalette';
@@ -40,7 +40,7 @@ type Props = { drawing: PlanDrawing; size: ScreenSize; viewport?: PlanViewport }
 export function PlanGraphic({
   drawing,
   size,
-  viewport = getFittedViewport(drawing),
+  viewport = getPlanViewport(drawing),
 }: Props): ReactElement {
   const palette = usePalette();
   // A pan or a pinch changes only the two transforms below.

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { drawPlanToFit, type PlanHighlight } from '@/domain/room/drawing/drawPlan';
+import { drawPlanToFit } from '@/domain/room/drawing/drawPlan';
+import type { PlanTarget } from '@/domain/room/drawing/planTarget';
 import type { RoomPlan } from '@/domain/room/roomPlan';
 import { useCanvasSize } from '@/hooks/room/useCanvasSize';
 import { useUnitFormat } from '@/hooks/storeHooks';
@@ -8,7 +9,7 @@ import { PlanGraphic } from './PlanGraphic';
 
 const DEFAULT_HEIGHT = 280;
 
-type Props = { plan: RoomPlan; height?: number; highlight?: PlanHighlight };
+type Props = { plan: RoomPlan; height?: number; highlight?: PlanTarget };
 
 /** The dimensioned plan without gestures. It fills the width of its parent, which is a card. */
 export function RoomPlanPreview({ plan, height = DEFAULT_HEIGHT, highlight }: Props): ReactElement {

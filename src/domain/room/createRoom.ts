@@ -36,3 +36,14 @@ export function createRoomValues(
     roomPlan,
   });
 }
+
+/** The AR uncertainty no longer describes a plan that was resized by hand, so it is dropped then. */
+export function replaceRoomPlan(values: MeasurementValues, roomPlan: RoomPlan): MeasurementValues {
+  const wasResized = roomPlan.squaring === null && roomPlan.floorAreaMm2 !== values.areaMm2;
+  return createRoomValues(values.type === 'scan' ? 'scan' : 'room', roomPlan, {
+    points: values.points,
+    scan: values.scan,
+    uncertaintyMm: wasResized ? null : values.uncertaintyMm,
+    areaUncertaintyMm2: wasResized ? null : values.areaUncertaintyMm2,
+  });
+}

@@ -20,7 +20,7 @@ export type QuantityLine = {
   isAdjustable: boolean;
 };
 
-function formatCoverage(coverageM2PerLitre: number, unit: UnitSystem): string {
+export function formatCoverage(coverageM2PerLitre: number, unit: UnitSystem): string {
   return unit === 'metric'
     ? `${Number(formatDecimal(coverageM2PerLitre, 1))} m² per litre`
     : `${formatDecimal(coverageM2PerLitre * IMPERIAL_COVERAGE_FACTOR, 0)} ft² per gallon`;

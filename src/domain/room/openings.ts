@@ -33,18 +33,6 @@ export function getLeftOffsetMm(wall: Wall, { offsetMm, widthMm }: WallOpening):
   return Math.max(0, convertLeftOffset(wall, offsetMm, widthMm));
 }
 
-/** The widest part of `wall` that none of its ordered `openings` takes. */
-export function findWidestGap(
-  wall: Wall,
-  openings: WallOpening[],
-): { offsetMm: number; widthMm: number } {
-  const startsMm = [0, ...openings.map(({ offsetMm, widthMm }) => offsetMm + widthMm)];
-  const endsMm = [...openings.map(({ offsetMm }) => offsetMm), wall.lengthMm];
-  return startsMm
-    .map((offsetMm, index) => ({ offsetMm, widthMm: endsMm[index] - offsetMm }))
-    .reduce((widest, gap) => (gap.widthMm > widest.widthMm ? gap : widest));
-}
-
 export function exceedsCeiling(
   { sillMm, heightMm }: OpeningSize,
   ceilingMm: number | null,

@@ -1,26 +1,24 @@
 /** Builds the drawing of a plan, at a given scale or at the largest scale that fits a size. */
-import type { FloorPoint } from '@/domain/geometry/floorPoint';
-import { rotateFloorPoint, subtractFloorPoints } from '@/domain/geometry/floorVector';
 import { clampNumber } from '@/domain/geometry/scalar';
 import type { ScreenSize } from '@/domain/overlay/screenOverlay';
-import type { RoomPlan, WallOpening } from '@/domain/room/roomPlan';
+import { alignOutline } from '@/domain/room/alignOutline';
+import type { RoomPlan } from '@/domain/room/roomPlan';
 import { getWalls, type Wall } from '@/domain/room/walls';
 import type { UnitFormat } from '@/domain/units/units';
 import { annotateArea } from './areaAnnotation';
 import { LabelPlacer } from './labelPlacer';
 import { getBoxCorners } from './orientedBox';
 import { getPlanBounds, type PlanBounds, type PlanDrawing, type PlanShape } from './planDrawing';
+import type { PlanTarget } from './planTarget';
 import { annotateWallLengths, annotateWallNumbers } from './wallAnnotations';
 import { createWallBodies, createWallShapes, getOpeningOutline } from './wallShapes';
-
-export type PlanHighlight = { wallIndex: number } | { opening: WallOpening };
 
 export type DrawingOptions = {
   /** Null draws no labels and no dimension lines. */
   format: UnitFormat | null;
   fontSizePt?: number;
   hasWallNumbers?: boolean;
-  highlight?: PlanHighlight;
+  highlight?: PlanTarget;
 };
 
 const DEFAULT_FONT_SIZE_PT = 12;
@@ -28,26 +26,13 @@ const DEFAULT_FONT_SIZE_PT = 12;
 const WALL_THICKNESS_MM = 100;
 const MIN_WALL_THICKNESS_PT = 2.5;
 const MAX_WALL_THICKNESS_PT = 9;
-// Keeps rounding error from turning a rectangle around between its two longest walls.
-const EQUAL_LENGTH_TOLERANCE_MM = 1;
 const ANNOTATION_MARGIN_PT = 32;
 const FIT_STEP_RATIO = 1.07;
 const MAX_FIT_STEP_COUNT = 12;
 
-/** Rotates `corners` so that the longest wall is horizontal with the room below it, and centres them. */
-function alignOutline(corners: FloorPoint[]): FloorPoint[] {
-  const { outwardNormal } = getWalls(corners).reduce((longest, wall) =>
-    wall.lengthMm > longest.lengthMm + EQUAL_LENGTH_TOLERANCE_MM ? wall : longest,
-  );
-  const angleRad = -Math.PI / 2 - Math.atan2(outwardNormal.z, outwardNormal.x);
-  const rotatedCorners = corners.map((corner) => rotateFloorPoint(corner, angleRad));
-  const { center } = getPlanBounds(rotatedCorners);
-  return rotatedCorners.map((corner) => subtractFloorPoints(corner, center));
-}
-
 function createHighlightShape(
   walls: Wall[],
-  highlight: PlanHighlight,
+  highlight: PlanTarget,
   thicknessMm: number,
 ): PlanShape {
   const points =

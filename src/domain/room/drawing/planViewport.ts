@@ -7,12 +7,19 @@ import type { PlanDrawing } from './planDrawing';
 /** `center` is the drawing position at the centre of the canvas. */
 export type PlanViewport = { center: FloorPoint; mmPerPoint: number };
 
-const MAX_ZOOM = 16;
+/** Relative to the fitted drawing, so it stays valid when the plan is edited. `pan` is in points. */
+export type PanZoom = { zoom: number; pan: ScreenPoint };
+
+export const NO_PAN_ZOOM: PanZoom = { zoom: 1, pan: { x: 0, y: 0 } };
+export const MAX_ZOOM = 16;
+
 const LAYOUT_STEPS_PER_DOUBLING = 3;
 
-/** Shows all of a drawing from `drawPlanToFit`. */
-export function getFittedViewport({ bounds, mmPerPoint }: PlanDrawing): PlanViewport {
-  return { center: bounds.center, mmPerPoint };
+/** Centres `drawing` at its own scale, then applies `panZoom`. */
+export function getPlanViewport(drawing: PlanDrawing, { zoom, pan } = NO_PAN_ZOOM): PlanViewport {
+  const mmPerPoint = drawing.mmPerPoint / zoom;
+  const { x, z } = drawing.bounds.center;
+  return { center: { x: x - pan.x * mmPerPoint, z: z - pan.y * mmPerPoint }, mmPerPoint };
 }
 
 export function toPlanPoint(
@@ -34,62 +41,36 @@ export function getCanvasOrigin(
   return { x: size.width / 2 - center.x / mmPerPoint, y: size.height / 2 - center.z / mmPerPoint };
 }
 
-export function panViewport(
-  { center, mmPerPoint }: PlanViewport,
-  change: ScreenPoint,
-): PlanViewport {
+/** Pans by `change` points, as far as the magnified drawing still covers the canvas. */
+export function applyPan({ zoom, pan }: PanZoom, change: ScreenPoint, size: ScreenSize): PanZoom {
+  const maxX = ((zoom - 1) * size.width) / 2;
+  const maxY = ((zoom - 1) * size.height) / 2;
   return {
-    center: { x: center.x - change.x * mmPerPoint, z: center.z - change.y * mmPerPoint },
-    mmPerPoint,
+    zoom,
+    pan: {
+      x: clampNumber(pan.x + change.x, -maxX, maxX),
+      y: clampNumber(pan.y + change.y, -maxY, maxY),
+    },
   };
 }
 
-export function getZoomRange({ mmPerPoint }: PlanDrawing): {
-  minMmPerPoint: number;
-  maxMmPerPoint: number;
-} {
-  return { minMmPerPoint: mmPerPoint / MAX_ZOOM, maxMmPerPoint: mmPerPoint };
-}
-
-/** Magnifies by `factor` within the zoom range of `fittedDrawing`, keeping `focus` where it is. */
-export function zoomViewport(
-  viewport: PlanViewport,
+/** Magnifies by `factor`, keeping what is under the canvas position `focus` in place. */
+export function applyZoom(
+  { zoom, pan }: PanZoom,
   factor: number,
-  focus: FloorPoint,
-  fittedDrawing: PlanDrawing,
-): PlanViewport {
-  const { minMmPerPoint, maxMmPerPoint } = getZoomRange(fittedDrawing);
-  const mmPerPoint = clampNumber(viewport.mmPerPoint / factor, minMmPerPoint, maxMmPerPoint);
-  const ratio = mmPerPoint / viewport.mmPerPoint;
-  const center = {
-    x: focus.x + (viewport.center.x - focus.x) * ratio,
-    z: focus.z + (viewport.center.z - focus.z) * ratio,
+  focus: ScreenPoint,
+  size: ScreenSize,
+): PanZoom {
+  const newZoom = clampNumber(zoom * factor, 1, MAX_ZOOM);
+  const growth = newZoom / zoom - 1;
+  const change = {
+    x: growth * (pan.x + size.width / 2 - focus.x),
+    y: growth * (pan.y + size.height / 2 - focus.y),
   };
-  return { center, mmPerPoint };
+  return applyPan({ zoom: newZoom, pan }, change, size);
 }
 
-/** Keeps the centre over `fittedDrawing`. When it is fully zoomed out, it cannot be panned at all. */
-export function constrainViewport(
-  { center, mmPerPoint }: PlanViewport,
-  fittedDrawing: PlanDrawing,
-): PlanViewport {
-  const { bounds } = fittedDrawing;
-  const freeFraction = (1 - mmPerPoint / fittedDrawing.mmPerPoint) / 2;
-  const constrainAxis = (axis: 'x' | 'z', extentMm: number): number =>
-    clampNumber(
-      center[axis],
-      bounds.center[axis] - extentMm * freeFraction,
-      bounds.center[axis] + extentMm * freeFraction,
-    );
-  return {
-    center: { x: constrainAxis('x', bounds.widthMm), z: constrainAxis('z', bounds.heightMm) },
-    mmPerPoint,
-  };
-}
-
-/** The nearest of a few fixed scales, so that a pinch lays the labels out again only now and then. */
-export function getLayoutScale(viewport: PlanViewport, fittedDrawing: PlanDrawing): number {
-  const doublingCount = Math.log2(fittedDrawing.mmPerPoint / viewport.mmPerPoint);
-  const stepCount = Math.round(doublingCount * LAYOUT_STEPS_PER_DOUBLING);
-  return fittedDrawing.mmPerPoint / 2 ** (stepCount / LAYOUT_STEPS_PER_DOUBLING);
+/** The nearest of a few fixed zooms, so that a pinch lays the labels out again only now and then. */
+export function getLayoutZoom(zoom: number): number {
+  return 2 ** (Math.round(Math.log2(zoom) * LAYOUT_STEPS_PER_DOUBLING) / LAYOUT_STEPS_PER_DOUBLING);
 }

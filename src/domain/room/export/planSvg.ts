@@ -8,7 +8,7 @@ import {
   type StyledLabel,
   type StyledPath,
 } from '@/domain/room/drawing/planStyle';
-import { getCanvasOrigin, getFittedViewport } from '@/domain/room/drawing/planViewport';
+import { getCanvasOrigin, getPlanViewport } from '@/domain/room/drawing/planViewport';
 import type { RoomPlan } from '@/domain/room/roomPlan';
 import type { UnitFormat } from '@/domain/units/units';
 import { LIGHT_PALETTE } from '@/theme/palettes';
@@ -37,7 +37,7 @@ function serializeLabel(label: StyledLabel): string {
 
 /** Centres `drawing` on a sheet of `size` points, so that it prints at the drawing's scale. */
 export function serializeDrawingAsSvg(drawing: PlanDrawing, size: ScreenSize): string {
-  const origin = getCanvasOrigin(getFittedViewport(drawing), size);
+  const origin = getCanvasOrigin(getPlanViewport(drawing), size);
   const [width, height] = [size.width, size.height].map(formatNumber);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}pt" height="${height}pt" viewBox="0 0 ${width} ${height}">`,

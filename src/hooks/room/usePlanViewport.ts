@@ -1,0 +1,47 @@
+/** Pan and zoom of a plan. Labels keep their size, so zooming in makes room for more of them. */
+import { useMemo, useState } from 'react';
+import type { ScreenPoint, ScreenSize } from '@/domain/overlay/screenOverlay';
+import { drawPlan, drawPlanToFit } from '@/domain/room/drawing/drawPlan';
+import type { PlanDrawing } from '@/domain/room/drawing/planDrawing';
+import {
+  applyPan,
+  applyZoom,
+  getLayoutZoom,
+  getPlanViewport,
+  NO_PAN_ZOOM,
+  type PlanViewport,
+} from '@/domain/room/drawing/planViewport';
+import type { RoomPlan } from '@/domain/room/roomPlan';
+import { useUnitFormat } from '@/hooks/storeHooks';
+
+type PlanViewportControls = {
+  drawing: PlanDrawing;
+  viewport: PlanViewport;
+  zoom: number;
+  changePan: (change: ScreenPoint) => void;
+  /** `focus` defaults to the centre of the canvas. */
+  changeZoom: (factor: number, focus?: ScreenPoint) => void;
+};
+
+export function usePlanViewport(plan: RoomPlan, size: ScreenSize): PlanViewportControls {
+  const format = useUnitFormat();
+  const [panZoom, setPanZoom] = useState(NO_PAN_ZOOM);
+  const layoutZoom = getLayoutZoom(panZoom.zoom);
+  const fittedDrawing = useMemo(() => drawPlanToFit(plan, size, { format }), [plan, size, format]);
+  const drawing = useMemo(
+    () =>
+      layoutZoom === 1
+        ? fittedDrawing
+        : drawPlan(plan, fittedDrawing.mmPerPoint / layoutZoom, { format }),
+    [plan, format, fittedDrawing, layoutZoom],
+  );
+
+  return {
+    drawing,
+    viewport: getPlanViewport(fittedDrawing, panZoom),
+    zoom: panZoom.zoom,
+    changePan: (change) => setPanZoom((current) => applyPan(current, change, size)),
+    changeZoom: (factor, focus = { x: size.width / 2, y: size.height / 2 }) =>
+      setPanZoom((current) => applyZoom(current, factor, focus, size)),
+  };
+}
