@@ -104,11 +104,14 @@ function buildSamples(): Measurement[] {
 }
 
 /** Call this before the library is first loaded. */
-export async function storeSampleLibrary({ page }: Preview): Promise<void> {
+export async function storeSampleLibrary(
+  { page }: Preview,
+  measurements = buildSamples(),
+): Promise<void> {
   const faults = createStorageFaults();
   const keyValueStore = createFakeKeyValueStore(faults);
   const fileStore = createFakeFileStore(faults);
-  await storeRecords({ keyValueStore, fileStore }, buildSamples(), PROJECTS);
+  await storeRecords({ keyValueStore, fileStore }, measurements, PROJECTS);
   await page.evaluate(
     (entries) => entries.forEach(([key, text]) => simulator.keyValueStore.entries.set(key, text)),
     [...keyValueStore.entries],
