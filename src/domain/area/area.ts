@@ -30,6 +30,9 @@ export const SHAPE_ERROR_MESSAGES: Record<PolygonError, string> = {
 
 // The first corner attracts an aim within about 1°, which a hand can hold at any distance.
 const CLOSING_RADIUS_PER_METRE = 0.02;
+// Hand tremor moves a corner only within the plane, so it weighs more than along an arbitrary axis.
+// Fitted so that the ± of a small shape holds in simulation.
+const IN_PLANE_ERROR_FACTOR = 1.2;
 
 function toMillimetres(corners: PlacedPoint[]): Vec3[] {
   return corners.map(({ position }) => scaleVector(position, MM_PER_METRE));
@@ -62,12 +65,17 @@ export function projectCorners(corners: PlacedPoint[]): PlacedPoint[] {
   }));
 }
 
-function getAreaUncertaintyMm2(corners: PlacedPoint[], areaMm2: number, hasLidar: boolean): number {
+export function getAreaUncertaintyMm2(
+  corners: PlacedPoint[],
+  areaMm2: number,
+  hasLidar: boolean,
+): number {
   // Moving a corner changes the triangle that it forms with its two neighbours.
   const cornerTermsMm2 = corners.map((corner, index) => {
     const previous = corners[(index + corners.length - 1) % corners.length];
     const next = corners[(index + 1) % corners.length];
-    return (getDistanceMm(previous.position, next.position) / 2) * getAxisUncertaintyMm(corner);
+    const cornerUncertaintyMm = IN_PLANE_ERROR_FACTOR * getAxisUncertaintyMm(corner);
+    return (getDistanceMm(previous.position, next.position) / 2) * cornerUncertaintyMm;
   });
   // A scale error applies to both dimensions.
   const scaleTermMm2 = 2 * areaMm2 * getRelativeScaleUncertainty(hasLidar);

@@ -29,6 +29,13 @@ const MIN_BASE_LENGTH_M = 0.3;
 const MAX_PLANE_HIT_DISTANCE_M = 20;
 const UPRIGHT_HEIGHT_M = 2.2;
 
+/** Makes `plane` exactly vertical, with its normal on the camera's side. */
+export function createFacingWall({ origin, normal }: Plane, cameraPosition: Vec3): Plane {
+  const wall = { origin, normal: normalizeVector({ ...normal, y: 0 }) };
+  const side = getSignedPlaneDistance(cameraPosition, wall) < 0 ? -1 : 1;
+  return { origin, normal: scaleVector(wall.normal, side) };
+}
+
 /** Returns null when `start` and `end` are too close together to give the wall's direction. */
 export function defineWall(
   start: PlacedPoint,
@@ -37,9 +44,8 @@ export function defineWall(
 ): DefinedWall | null {
   if (getFloorDistance(start.position, end.position) < MIN_BASE_LENGTH_M) return null;
   const origin = start.position;
-  const normal = normalizeVector(getCrossProduct(subtractVectors(end.position, origin), UP));
-  const side = getSignedPlaneDistance(cameraPosition, { origin, normal }) < 0 ? -1 : 1;
-  return { origin, normal: scaleVector(normal, side), start, end };
+  const normal = getCrossProduct(subtractVectors(end.position, origin), UP);
+  return { ...createFacingWall({ origin, normal }, cameraPosition), start, end };
 }
 
 export function findNearPlaneHit(ray: Ray, plane: Plane): Vec3 | null {
