@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
@@ -12,12 +13,14 @@ import {
   useCallback,
   useEffect,
   useEffectEvent,
+  useRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { usePalette } from '@/hooks/usePalette';
 import { CORNER_RADIUS, MOTION, SPACING_SCALE } from '@/theme/tokens';
 import { IconButton } from './IconButton';
@@ -44,6 +47,9 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const topInset = insets.top + SPACING_SCALE.sm;
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  useFocusedInputScroll(scrollViewRef, contentRef);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -78,25 +84,25 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
         backgroundStyle={[styles.background, { backgroundColor: palette.page }]}
         handleIndicatorStyle={{ backgroundColor: palette.outline }}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom + SPACING_SCALE.lg },
-          ]}
-        >
-          <View style={styles.header}>
-            <ThemedText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </ThemedText>
-            <IconButton
-              icon="close"
-              label="Close"
-              backgroundColor={palette.fill}
-              onPress={onClose}
-            />
+        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom: insets.bottom + SPACING_SCALE.lg }]}
+          >
+            <View style={styles.header}>
+              <ThemedText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </ThemedText>
+              <IconButton
+                icon="close"
+                label="Close"
+                backgroundColor={palette.fill}
+                onPress={onClose}
+              />
+            </View>
+            <IsInsideSheetContext value>{children}</IsInsideSheetContext>
           </View>
-          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
         </BottomSheetScrollView>
       </BottomSheet>
     </Animated.View>
