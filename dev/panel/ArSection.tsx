@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { walkPhone } from '@dev/roomView/walking';
 import type { ArControls } from '@dev/simulation/arControls';
 import { LANDMARKS } from '@dev/simulation/landmarks';
+import { startScanWalk } from '@dev/simulation/scanWalk';
 import { PanelButton, PanelChoice, PanelRow } from './PanelControls';
 
 const STEP_M = 0.3;
@@ -52,6 +53,7 @@ export function ArSection({ controls }: { controls: ArControls }): ReactElement 
         options={{ Work: false, Fail: true }}
       />
       <PanelRow title="Session">
+        <PanelButton label="Scan the whole room" onPress={() => startScanWalk(controls)} />
         <PanelButton
           label="Reset the origin"
           onPress={() => originResetCount.set(originResetCount.get() + 1)}
