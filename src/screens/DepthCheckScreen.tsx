@@ -1,3 +1,69 @@
-export function DepthCheckScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ArScreenFrame } from '@/components/ar/ArScreenFrame';
+import { ProgressMeter } from '@/components/scan/ProgressMeter';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { StateMessage } from '@/components/ui/StateMessage';
+import { ThemedText } from '@/components/ui/ThemedText';
+import type { RootScreenProps, ToolId } from '@/config/routes';
+import type { OverlayScene } from '@/domain/overlay/overlayScene';
+import { useDepthCheck } from '@/hooks/scan/useDepthCheck';
+import { useToolLauncher } from '@/hooks/useToolLauncher';
+
+const TITLE = 'Depth check';
+const SCENE: OverlayScene = { points: [], segments: [], polygons: [], reticle: 'searching' };
+
+export function DepthCheckScreen({ navigation }: RootScreenProps<'DepthCheck'>): ReactElement {
+  const { session, result, fraction, restartCheck } = useDepthCheck();
+  const { openTool } = useToolLauncher();
+
+  /** Leaves first, so that Back from the tool returns to Tools. */
+  function continueTo(toolId: ToolId): void {
+    if (!navigation.isFocused()) return;
+    navigation.goBack();
+    openTool(toolId);
+  }
+
+  if (result === null) {
+    return (
+      <ArScreenFrame
+        title={TITLE}
+        session={session}
+        instruction="Move sideways, a few steps from a wall"
+        buildScene={() => SCENE}
+        panel={
+          <>
+            <ProgressMeter label="Checking this phone" fraction={fraction} isPrimary />
+            <ThemedText variant="caption" color="textMuted">
+              Keep moving slowly. This takes up to ten seconds.
+            </ThemedText>
+          </>
+        }
+      />
+    );
+  }
+
+  return (
+    <ScreenLayout title={TITLE}>
+      {result === 'supported' ? (
+        <StateMessage
+          icon="checkmark-circle"
+          tone="success"
+          title="This phone senses depth"
+          message="It can run 3D room, which finds your walls and ceiling as you look around."
+          actions={[{ label: 'Open 3D room', onPress: () => continueTo('room3d') }]}
+        />
+      ) : (
+        <StateMessage
+          icon="tool:cube-off-outline"
+          tone="muted"
+          title="Not supported on this device"
+          message="This phone reported no depth, so it cannot run 3D room. Room plan works without depth, and shows your room in 3D too."
+          actions={[
+            { label: 'Open Room plan', onPress: () => continueTo('roomPlan') },
+            { label: 'Check again', variant: 'neutral', onPress: restartCheck },
+          ]}
+        />
+      )}
+    </ScreenLayout>
+  );
 }

@@ -13,5 +13,6 @@ export const STAGE_COLORS = {
   grid: '#2A2A2F',
   edge: '#FFFFFF',
   skyLight: '#FFFFFF',
+  warmSkyLight: '#F2CFA2',
   groundLight: '#93A3BF',
 };

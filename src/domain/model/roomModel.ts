@@ -2,6 +2,7 @@
 import { getSignedArea, type FloorPoint } from '@/domain/geometry/floorPoint';
 import { clampNumber } from '@/domain/geometry/scalar';
 import type { Vec3 } from '@/domain/geometry/vec3';
+import { alignOutline } from '@/domain/room/alignOutline';
 import type { RoomPlan, WallOpening } from '@/domain/room/roomPlan';
 import { getWallOpenings, getWallPoint, getWalls, type Wall } from '@/domain/room/walls';
 import { MM_PER_METRE } from '@/domain/units/units';
@@ -73,10 +74,13 @@ function reverseFace({ kind, triangle: [a, b, c] }: Face): Face {
   return { kind, triangle: [a, c, b] };
 }
 
+/** The model is centred on the origin, and faces the same way as the drawing of the plan. */
 export async function buildRoomModel(
-  { corners, openings, ceilingMm }: RoomWithCeiling,
+  plan: RoomWithCeiling,
   task: CooperativeTask,
 ): Promise<ModelPart[]> {
+  const { openings, ceilingMm } = plan;
+  const corners = alignOutline(plan.corners);
   const floorPoints = corners.map((corner) => toModelPoint(corner, 0));
   // A positive signed area in x and z is clockwise when seen from above.
   const floorFaces = triangulateOutline(corners).map(([a, b, c]): Face => ({

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/ActionButton';
+import type { ScanState } from '@/hooks/scan/useScan';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { SPACING_SCALE } from '@/theme/tokens';
+
+export function ScanControls({ scan }: { scan: ScanState }): ReactElement {
+  const navigation = useRootNavigation();
+  const isRunning = scan.processing.kind === 'running';
+
+  function getSecondaryAction(): { label: string; onPress: () => void } {
+    if (isRunning) return { label: 'Stop', onPress: scan.resumeScan };
+    if (scan.isInterrupted) return { label: 'Start again', onPress: scan.restartScan };
+    return { label: 'Cancel', onPress: () => navigation.isFocused() && navigation.goBack() };
+  }
+
+  return (
+    <View style={styles.row}>
+      <ActionButton {...getSecondaryAction()} variant="neutral" style={styles.button} />
+      <ActionButton
+        label="Finish"
+        icon="checkmark"
+        isDisabled={scan.survey === null && !scan.isFull}
+        isBusy={isRunning}
+        onPress={scan.requestFinish}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING_SCALE.md, paddingHorizontal: SPACING_SCALE.lg },
+  button: { flex: 1 },
+});
