@@ -24,6 +24,7 @@ test('Paywall through a purchase that does not complete', async ({ preview }) =>
   await page.evaluate(() => simulator.purchases.purchaseResult.set('pending'));
   await preview.press('Subscribe');
   await preview.capture('paywall-pending');
+  await preview.press('Back to the plans');
   await page.evaluate(() => simulator.purchases.delayMs.set(600_000));
   await preview.press('Subscribe');
   await preview.capture('paywall-purchasing');

@@ -8,7 +8,6 @@ import { PaywallLinks } from '@/components/pro/PaywallLinks';
 import { PlanList } from '@/components/pro/PlanList';
 import { SubscriptionStatusRow } from '@/components/pro/SubscriptionStatusRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ThemedText } from '@/components/ui/ThemedText';
 import type { RootScreenProps } from '@/config/routes';
 import { describePaywallReason } from '@/domain/entitlement/paywallContent';
 import { usePaywallScreen } from '@/hooks/entitlement/usePaywallScreen';
@@ -43,14 +42,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactEleme
             <SubscriptionStatusRow {...subscription} />
           </RowGroup>
         )}
-        {!subscription.isPro && (
-          <>
-            <PlanList paywall={paywall} />
-            <ThemedText variant="caption" color="textMuted" isCentered>
-              Measuring and levelling stay free without PRO.
-            </ThemedText>
-          </>
-        )}
+        {!subscription.isPro && <PlanList paywall={paywall} />}
         {!isCheckoutPinned && <PaywallCheckout paywall={paywall} />}
         {isCompact && <PaywallLinks actions={paywall} />}
       </ScrollView>
@@ -72,7 +64,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactEleme
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { gap: SPACING_SCALE.md, padding: SPACING_SCALE.lg },
+  content: { flexGrow: 1, gap: SPACING_SCALE.md, padding: SPACING_SCALE.lg },
   footer: { paddingHorizontal: SPACING_SCALE.lg, paddingTop: SPACING_SCALE.md, borderTopWidth: 1 },
   compactFooter: { paddingBottom: SPACING_SCALE.md },
 });

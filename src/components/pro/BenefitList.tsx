@@ -14,7 +14,7 @@ export function BenefitList({ benefits }: { benefits: ProBenefit[] }): ReactElem
     <View role="list" aria-label="Included in PRO" style={styles.list}>
       {benefits.map(({ icon, title }) => (
         <View key={title} role="listitem" style={[styles.benefit, { width }]}>
-          <AppIcon name={icon} color={palette.plan} size={20} />
+          <AppIcon name={icon} color={palette.plan} size={18} />
           <ThemedText variant="label" style={styles.title}>
             {title}
           </ThemedText>
@@ -26,6 +26,6 @@ export function BenefitList({ benefits }: { benefits: ProBenefit[] }): ReactElem
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING_SCALE.sm },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.sm },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
 });

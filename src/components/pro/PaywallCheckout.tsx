@@ -2,7 +2,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
-import { StatusBanner } from '@/components/ui/StatusBanner';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { describePlan } from '@/domain/entitlement/describePlan';
 import type { Paywall } from '@/hooks/entitlement/usePaywallScreen';
@@ -10,10 +9,10 @@ import { SPACING_SCALE } from '@/theme/tokens';
 import { BillingFailureBanner } from './BillingFailureBanner';
 
 function getMainAction(paywall: Paywall): ComponentProps<typeof ActionButton> {
-  const { subscription, status, selectedPlan, isPurchasing } = paywall;
+  const { subscription, status, selectedPlan, isPurchasing, isPending } = paywall;
   if (subscription.status === 'grace')
     return { label: 'Update payment method', onPress: paywall.openManagement };
-  if (subscription.isPro) return { label: 'Done', onPress: paywall.close };
+  if (subscription.isPro || isPending) return { label: 'Done', onPress: paywall.close };
   if (status === 'loading') return { label: 'Loading plans', isBusy: true, onPress: paywall.retry };
   if (!selectedPlan) return { label: 'Retry', icon: 'refresh', onPress: paywall.retry };
 
@@ -30,15 +29,7 @@ export function PaywallCheckout({ paywall }: { paywall: Paywall }): ReactElement
   return (
     <View style={styles.checkout}>
       {failure && <BillingFailureBanner failure={failure} />}
-      {isPending && !failure && (
-        <StatusBanner
-          tone="accent"
-          icon="hourglass"
-          message="Your purchase is pending"
-          detail="PRO starts as soon as the store confirms it. You can close this screen."
-        />
-      )}
-      {!subscription.isPro && selectedPlan && (
+      {!subscription.isPro && !isPending && selectedPlan && (
         <ThemedText variant="caption" color="textMuted" isCentered>
           {describePlan(selectedPlan).terms}
         </ThemedText>

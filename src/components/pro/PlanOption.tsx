@@ -54,7 +54,12 @@ export function PlanOption({
           <ThemedText variant="caption" color="textMuted">
             {trial}
           </ThemedText>
-          {savingPercent > 0 && (
+          {plan.introductoryPrice && (
+            <ThemedText variant="caption" color="warning">
+              Offer applies
+            </ThemedText>
+          )}
+          {!plan.introductoryPrice && savingPercent > 0 && (
             <ThemedText variant="caption" color="success">
               Save {savingPercent}%
             </ThemedText>

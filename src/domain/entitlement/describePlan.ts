@@ -47,7 +47,7 @@ export function describePlan(plan: SubscriptionPlan): PlanDescription {
     name: period.count === 1 ? PLAN_NAMES[period.unit] : formatDuration(period),
     price: `${localizedPrice} / ${formatPeriod(period)}`,
     trial: trial ?? 'No free trial',
-    terms: `${phases.join(', then ')}. Renews automatically until you cancel. Cancel any time in your store account.`,
+    terms: `${phases.join(', then ')}. Renews automatically. Cancel any time in your store account.`,
   };
 }
 

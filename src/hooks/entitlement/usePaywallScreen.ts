@@ -6,7 +6,7 @@ import type { SubscriptionPlan } from '@/domain/entitlement/subscriptionPlan';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { selectCapabilities } from '@/store/capabilities';
-import { selectPurchaseStatus } from '@/store/entitlement/entitlementSlice';
+import { purchaseStatusChanged, selectPurchaseStatus } from '@/store/entitlement/entitlementSlice';
 import { verifyEntitlement } from '@/store/entitlement/verifyEntitlement';
 import { useBillingActions, type BillingActions } from './useBillingActions';
 import { useStorePlans } from './useStorePlans';
@@ -20,6 +20,8 @@ export type Paywall = BillingActions &
     isPurchasing: boolean;
     isPending: boolean;
     selectPlan: (planId: string) => void;
+    /** The stores send no event when a pending purchase is declined. */
+    dismissPending: () => void;
     close: () => void;
   };
 
@@ -52,6 +54,7 @@ export function usePaywallScreen(reason: PaywallReason): Paywall {
     isPurchasing: purchaseStatus === 'purchasing',
     isPending: purchaseStatus === 'pending',
     selectPlan,
+    dismissPending: () => dispatch(purchaseStatusChanged('idle')),
     retry() {
       storePlans.retry();
       void dispatch(verifyEntitlement());

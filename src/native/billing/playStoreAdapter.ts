@@ -25,10 +25,10 @@ function isEntitled(purchase: PlayPurchase): boolean {
   );
 }
 
-function getPurchaseResult(purchases: PlayPurchase[]): PurchaseResult {
+function findPurchaseResult(purchases: PlayPurchase[]): PurchaseResult | null {
   if (purchases.some(isEntitled)) return 'purchased';
   const isPending = purchases.some(({ purchaseState }) => purchaseState === PURCHASE_STATE.pending);
-  return isPending ? 'pending' : 'failed';
+  return isPending ? 'pending' : null;
 }
 
 export function createPlayStoreAdapter(billing: PlayBilling): StoreAdapter {
@@ -54,6 +54,10 @@ export function createPlayStoreAdapter(billing: PlayBilling): StoreAdapter {
       return products.flatMap((product) => selectBestOffer(product)?.plan ?? []);
     },
     async purchase(productId) {
+      // Play would sell the second plan as another subscription, beside the first.
+      const existingResult = findPurchaseResult(await queryPurchases());
+      if (existingResult) return existingResult;
+
       const [product] = await billing.getProducts([productId]);
       const offer = product && selectBestOffer(product)?.offer;
       if (!offer) return 'failed';
@@ -64,9 +68,9 @@ export function createPlayStoreAdapter(billing: PlayBilling): StoreAdapter {
       switch (update.responseCode) {
         case RESPONSE_CODE.ok:
           acknowledgePurchases(update.purchases);
-          return getPurchaseResult(update.purchases);
+          return findPurchaseResult(update.purchases) ?? 'failed';
         case RESPONSE_CODE.itemAlreadyOwned:
-          return getPurchaseResult(await queryPurchases());
+          return findPurchaseResult(await queryPurchases()) ?? 'failed';
         case RESPONSE_CODE.userCanceled:
           return 'cancelled';
         default:

@@ -136,6 +136,16 @@ describe('purchase', () => {
     expect(queryToolHeading()).toBeOnTheScreen();
   });
 
+  test('a pending one offers no second purchase until the user asks for the plans', async () => {
+    const app = await openPaywall(({ purchaseResult }) => purchaseResult.set('pending'));
+    await pressButton(app, 'Start free trial');
+    expect(screen.queryByRole('button', { name: 'Start free trial' })).toBeNull();
+
+    await pressButton(app, 'Back to the plans');
+
+    expect(screen.getByRole('button', { name: 'Start free trial' })).toBeOnTheScreen();
+  });
+
   test('a lost connection is named', async () => {
     const app = await openPaywall();
     app.purchases.isReachable.set(false);

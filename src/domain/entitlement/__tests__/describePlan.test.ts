@@ -24,7 +24,7 @@ test('states the trial, the price after it and how to cancel', () => {
     price: '24,99 € / year',
     trial: '7 days free',
     terms:
-      '7 days free, then 24,99 € a year. Renews automatically until you cancel. Cancel any time in your store account.',
+      '7 days free, then 24,99 € a year. Renews automatically. Cancel any time in your store account.',
   });
 });
 
