@@ -1,4 +1,7 @@
+import { LANDMARKS } from '@dev/simulation/landmarks';
+import { buildMeasurements } from '@dev/testing/records';
 import { test, type Preview } from './preview';
+import { storeSampleLibrary } from './sampleLibrary';
 
 async function openFromSettings(preview: Preview): Promise<void> {
   await preview.press('Settings', 'tab');
@@ -64,4 +67,22 @@ test('Subscription in Settings', async ({ preview }) => {
   await preview.page.evaluate(() => simulator.purchases.state.set('expired'));
   await preview.press('Restore purchases');
   await preview.capture('subscription-expired');
+});
+
+test('Paywall at the free save limit', async ({ preview }) => {
+  await preview.launch();
+  await storeSampleLibrary(preview, buildMeasurements(20));
+  await preview.press('Saved', 'tab');
+  await preview.capture('subscription-save-usage');
+  await preview.press('Tools', 'tab');
+  await preview.openArTool('Tape');
+  await preview.addPointsAt([LANDMARKS.deskFrontLeft, LANDMARKS.deskFrontRight]);
+  await preview.press('Save');
+  await preview.fill('Name', 'Desk');
+  await preview.press('Save');
+  await preview.expectText('All 20 free saves are used');
+  await preview.capture('subscription-save-limit');
+  await preview.press('Start free trial');
+  await preview.expectText('Measurement saved');
+  await preview.capture('subscription-save-completed');
 });

@@ -198,10 +198,13 @@ describe('a subscriber', () => {
   });
 });
 
-test.each(['Terms of Use', 'Privacy Policy'])('links to the %s', async (name) => {
+test.each([
+  ['Terms of Use', 'Terms of use'],
+  ['Privacy Policy', 'Privacy statement'],
+])('the link "%s" opens "%s"', async (name, title) => {
   const { user } = await openPaywall();
 
   await user.press(screen.getByRole('link', { name }));
 
-  expect(screen.getByRole('heading', { name: new RegExp(`^${name}$`, 'i') })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 });
