@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@shopify/flash-list',
+  '@reactvision',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
@@ -116,7 +116,7 @@ describe('the config after every plugin has run', () => {
   });
 
   test.each(['dev', 'dev/device'])('lets a development build open %s by its slug', (directory) => {
-    const devConfig = require(path.join(PROJECT_ROOT, directory, 'app.json'));
+    const devConfig = JSON.parse(readFileSync(path.join(PROJECT_ROOT, directory, 'app.json'), 'utf8'));
 
     expect(devConfig.expo.slug).toBe(config.slug);
   });

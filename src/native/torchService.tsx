@@ -15,8 +15,8 @@ import type {
 
 const IS_IOS = Platform.OS === 'ios';
 const UNAVAILABLE_REASON: TorchFailure = IS_IOS ? 'overheated' : 'busy';
-// After a resume, iOS restarts the capture session, which resets the torch.
-const CAPTURE_RESTART_DELAY_MS = 1000;
+// A capture session that is still starting or resuming on iOS resets the torch within this time.
+const CAPTURE_START_DELAY_MS = 1000;
 
 type SwitchProps = Pick<TorchViewProps, 'brightness' | 'onFailure'>;
 
@@ -31,19 +31,13 @@ function ModuleTorch({ brightness, onFailure }: SwitchProps): null {
   });
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
     function applyBrightness(): void {
       deviceHardware.turnOnTorch(brightness).catch(() => reportFailure());
     }
     applyBrightness();
-    const subscription = AppState.addEventListener('change', (state) => {
-      clearTimeout(timer);
-      if (state === 'active') timer = setTimeout(applyBrightness, CAPTURE_RESTART_DELAY_MS);
-    });
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
+    if (!IS_IOS) return;
+    const timer = setTimeout(applyBrightness, CAPTURE_START_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [brightness]);
 
   useEffect(() => {
