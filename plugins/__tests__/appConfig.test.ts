@@ -116,7 +116,9 @@ describe('the config after every plugin has run', () => {
   });
 
   test.each(['dev', 'dev/device'])('lets a development build open %s by its slug', (directory) => {
-    const devConfig = JSON.parse(readFileSync(path.join(PROJECT_ROOT, directory, 'app.json'), 'utf8'));
+    const devConfig = JSON.parse(
+      readFileSync(path.join(PROJECT_ROOT, directory, 'app.json'), 'utf8'),
+    );
 
     expect(devConfig.expo.slug).toBe(config.slug);
   });

@@ -71,7 +71,11 @@ test('adds nothing when photo access is denied', async () => {
 });
 
 test.each([
-  ['the copy of a picked file', { canceled: false, assets: [{ uri: 'file:///1.zip' }] }, 'file:///1.zip'],
+  [
+    'the copy of a picked file',
+    { canceled: false, assets: [{ uri: 'file:///1.zip' }] },
+    'file:///1.zip',
+  ],
   ['null after a cancellation', { canceled: true, assets: null }, null],
 ])('resolves the picker with %s', async (_name, result, expectedUri) => {
   getDocumentAsync.mockResolvedValue(result);

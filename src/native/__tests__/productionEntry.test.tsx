@@ -1,10 +1,11 @@
 /** Launches index.ts, with only the native side of each library replaced. */
 import NetInfo from '@react-native-community/netinfo';
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
 import { deviceHardware } from '@dev/testing/deviceHardwareMock';
+import { advanceTime } from '@dev/testing/renderApp';
 import '../../../index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -31,8 +32,7 @@ jest.mock('@reactvision/react-viro/dist/components/AR/ViroARSceneNavigator', () 
 async function launchApp() {
   const [Root] = registerRootComponent.mock.lastCall;
   render(<Root />);
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(0);
 }
 
 beforeEach(() => jest.useFakeTimers());

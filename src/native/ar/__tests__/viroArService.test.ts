@@ -22,11 +22,14 @@ test('reports neither AR nor depth on an unsupported phone', async () => {
 test.each([
   [true, { ios: 'mesh', android: 'unknown' }],
   [false, { ios: 'none', android: 'unknown' }],
-])('takes depth from LiDAR (%s) on iOS, and leaves it unknown on Android', async (hasLidar, depth) => {
-  deviceHardware.hasLidar.mockResolvedValue(hasLidar);
+])(
+  'takes depth from LiDAR (%s) on iOS, and leaves it unknown on Android',
+  async (hasLidar, depth) => {
+    deviceHardware.hasLidar.mockResolvedValue(hasLidar);
 
-  expect(await viroArService.checkSupport()).toEqual({ hasAr: true, depth: depth[Platform.OS] });
-});
+    expect(await viroArService.checkSupport()).toEqual({ hasAr: true, depth: depth[Platform.OS] });
+  },
+);
 
 test('asks again while the availability is unknown', async () => {
   deviceHardware.getArAvailability.mockResolvedValueOnce('unknown');
