@@ -9,7 +9,6 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
-  use,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -24,7 +23,7 @@ import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { usePalette } from '@/hooks/usePalette';
 import { CORNER_RADIUS, MOTION, SPACING_SCALE } from '@/theme/tokens';
 import { IconButton } from './IconButton';
-import { SheetCountContext } from './SheetHost';
+import { useIsSheetCovered } from './SheetHost';
 import { ThemedText } from './ThemedText';
 
 export const IsInsideSheetContext = createContext(false);
@@ -46,6 +45,7 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const isCovered = useIsSheetCovered();
   const topInset = insets.top + SPACING_SCALE.sm;
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
@@ -67,7 +67,8 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       aria-label={title}
       onAccessibilityEscape={onClose}
       exiting={FadeOut.duration(MOTION.pressOutMs)}
@@ -111,13 +112,7 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
 
 export function ModalSheet(props: Props): ReactElement {
   const isFocused = useIsFocused();
-  const changeSheetCount = use(SheetCountContext);
   const closeSheet = useEffectEvent(props.onClose);
-
-  useEffect(() => {
-    changeSheetCount(1);
-    return () => changeSheetCount(-1);
-  }, [changeSheetCount]);
 
   useEffect(() => {
     if (!isFocused) return;
@@ -125,6 +120,8 @@ export function ModalSheet(props: Props): ReactElement {
       closeSheet();
       return true;
     });
+    // A keyboard that an earlier field opened would cover this sheet.
+    Keyboard.dismiss();
     return () => {
       subscription.remove();
       Keyboard.dismiss();

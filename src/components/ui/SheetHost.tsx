@@ -1,24 +1,48 @@
 /** Hosts one route's sheets, so that they cover its tab bar and stay beneath the next route. */
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useReducer, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export const SheetCountContext = createContext<(change: 1 | -1) => void>(() => undefined);
+type SheetStack = { sheetIds: string[]; setSheetIds: Dispatch<SetStateAction<string[]>> };
+
+const SheetStackContext = createContext<SheetStack>({ sheetIds: [], setSheetIds: () => undefined });
+
+/** Keeps the calling sheet on its route's stack, and returns whether a later sheet covers it. */
+export function useIsSheetCovered(): boolean {
+  const sheetId = useId();
+  const { sheetIds, setSheetIds } = use(SheetStackContext);
+
+  useEffect(() => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [sheetId, setSheetIds]);
+
+  return sheetIds.slice(0, -1).includes(sheetId);
+}
 
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [sheetCount, changeSheetCount] = useReducer(
-    (count: number, change: 1 | -1) => count + change,
-    0,
-  );
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds]);
   return (
-    <SheetCountContext value={changeSheetCount}>
+    <SheetStackContext value={stack}>
       <PortalProvider>
         {/* Not collapsable: re-parenting the native views would restart an AR session. */}
-        <View aria-hidden={sheetCount > 0} collapsable={false} style={styles.route}>
+        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.route}>
           {children}
         </View>
       </PortalProvider>
-    </SheetCountContext>
+    </SheetStackContext>
   );
 }
 
