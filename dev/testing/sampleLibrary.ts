@@ -40,7 +40,15 @@ const ROOM_CORNERS = [
 const ROOM_PLAN: RoomPlan = {
   ...createRoomPlan(ROOM_CORNERS, 2500),
   openings: [
-    { id: 'door', kind: 'door', wallIndex: 5, offsetMm: 600, widthMm: 820, heightMm: 2040, sillMm: 0 },
+    {
+      id: 'door',
+      kind: 'door',
+      wallIndex: 5,
+      offsetMm: 600,
+      widthMm: 820,
+      heightMm: 2040,
+      sillMm: 0,
+    },
   ],
   squaring: { measuredCorners: ROOM_CORNERS, isEnabled: true },
 };

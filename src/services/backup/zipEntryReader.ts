@@ -1,7 +1,8 @@
 /** Reads one entry of a ZIP file in chunks. */
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 import type { FileReader } from '@/services/storage/fileStore';
 import { BackupError } from './backupFormat';
+import { updateCrc32 } from './crc32';
 import { LOCAL_HEADER, readView, type ZipEntry } from './zipDirectory';
 
 const STORED_METHOD = 0;
@@ -68,14 +69,10 @@ export async function verifyZipEntry(
   entry: ZipEntry,
   handleChunk: HandleChunk,
 ): Promise<void> {
-  // fflate exposes its CRC-32 only through this stream.
-  const checksumStream = new ZipPassThrough(entry.path);
-  checksumStream.ondata = () => undefined;
+  let checksum = 0;
   await readZipEntry(reader, entry, (chunk) => {
-    checksumStream.push(chunk);
+    checksum = updateCrc32(checksum, chunk);
     return handleChunk(chunk);
   });
-  checksumStream.push(new Uint8Array(), true);
-  if (checksumStream.crc >>> 0 !== entry.checksum)
-    throw createDamageError(entry, 'does not match its checksum');
+  if (checksum !== entry.checksum) throw createDamageError(entry, 'does not match its checksum');
 }

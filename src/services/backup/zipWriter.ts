@@ -1,6 +1,7 @@
 /** Writes an uncompressed ZIP file one chunk at a time. Screenshots are compressed already. */
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 import type { FileWriter } from '@/services/storage/fileStore';
+import { updateCrc32 } from './crc32';
 
 type AppendChunk = (bytes: Uint8Array, isLast: boolean) => Promise<void>;
 
@@ -23,10 +24,12 @@ export function createZipWriter(fileWriter: FileWriter): ZipWriter {
 
   return {
     addEntry(path) {
-      const entry = new ZipPassThrough(path);
+      const entry: ZipInputFile = { filename: path, compression: 0, size: 0, crc: 0 };
       zip.add(entry);
       return (bytes, isLast) => {
-        entry.push(bytes, isLast);
+        entry.size += bytes.length;
+        entry.crc = updateCrc32(entry.crc, bytes);
+        entry.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, isLast);
         return flushChunks();
       };
     },

@@ -176,7 +176,9 @@ describe.each(Object.entries(ACTIONS))('%s', (_actionName, action) => {
         for (const measurement of Object.values(after.measurements)) {
           expect([null, ...Object.keys(after.projects)]).toContain(measurement.projectId);
           for (const path of listFilePaths(measurement))
-            expect(after.files).toMatchObject({ [path]: expected.files[path] ?? before.files[path] });
+            expect(after.files).toMatchObject({
+              [path]: expected.files[path] ?? before.files[path],
+            });
         }
       }
     });

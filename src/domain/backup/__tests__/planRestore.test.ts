@@ -14,13 +14,16 @@ test.each([
   ['newer than', 3, 1],
   ['as old as', 2, 0],
   ['older than', 1, 0],
-])('a measurement %s the local one (updatedAt %i) is written %i times', (_age, updatedAt, count) => {
-  const backup = { projects: [], measurements: [buildMeasurement({ updatedAt })] };
+])(
+  'a measurement %s the local one (updatedAt %i) is written %i times',
+  (_age, updatedAt, count) => {
+    const backup = { projects: [], measurements: [buildMeasurement({ updatedAt })] };
 
-  const plan = planRestore(backup, createLocalLibrary([buildMeasurement({ updatedAt: 2 })]));
+    const plan = planRestore(backup, createLocalLibrary([buildMeasurement({ updatedAt: 2 })]));
 
-  expect(plan.measurements).toHaveLength(count);
-});
+    expect(plan.measurements).toHaveLength(count);
+  },
+);
 
 test('a new project with a name in use is merged into the local project', () => {
   const backup = {

@@ -47,7 +47,9 @@ test('any name, note and file content survives the round trip', async () => {
       async (suffix, note, bytes) => {
         const source = createTestStorage();
         const screenshotPath = 'screenshots/desk.jpg';
-        await storeRecords(source, [buildMeasurement({ name: `A${suffix}`, note, screenshotPath })]);
+        await storeRecords(source, [
+          buildMeasurement({ name: `A${suffix}`, note, screenshotPath }),
+        ]);
         source.fileStore.files.set(DESK_SCREENSHOT_PATH, bytes);
 
         const restored = await restoreOnEmptyInstall(await readBackupBytes(source));
@@ -137,7 +139,9 @@ test('restoring brings back the missing screenshot of a measurement that is kept
 
   await restoreBytes(storage, await createSampleBackup());
 
-  expect(storage.fileStore.files.get(DESK_SCREENSHOT_PATH)).toEqual(strToU8('screenshots/desk.jpg'));
+  expect(storage.fileStore.files.get(DESK_SCREENSHOT_PATH)).toEqual(
+    strToU8('screenshots/desk.jpg'),
+  );
 });
 
 test('a measurement whose screenshot is missing is still backed up', async () => {

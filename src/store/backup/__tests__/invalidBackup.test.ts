@@ -49,7 +49,11 @@ test.each<[string, string, () => Uint8Array]>([
   ['a text file', 'notBackup', () => strToU8('Name,Value\r\nDesk,1 m\r\n')],
   ['another ZIP file', 'notBackup', () => zipSync({ 'report.txt': strToU8('x') })],
   ['half a backup', 'truncated', () => backupBytes.slice(0, backupBytes.length / 2)],
-  ['a newer backup', 'newerVersion', () => replaceText(MANIFEST_PATH, '"version":1', '"version":2')],
+  [
+    'a newer backup',
+    'newerVersion',
+    () => replaceText(MANIFEST_PATH, '"version":1', '"version":2'),
+  ],
   ['a newer record', 'newerVersion', () => replaceText(DESK_PATH, '"version":1', '"version":2')],
   ['an invalid manifest', 'damaged', () => replaceText(MANIFEST_PATH, '{', '')],
   ['a missing entry', 'damaged', () => changeEntries((entries) => delete entries[DESK_PATH])],
