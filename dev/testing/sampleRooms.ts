@@ -1,5 +1,6 @@
 /** Room plans of known size. */
-import type { FloorPoint } from '@/domain/geometry/floorPoint';
+import { getSideLengths, type FloorPoint } from '@/domain/geometry/floorPoint';
+import { rotateFloorPoint } from '@/domain/geometry/floorVector';
 import type { Measurement } from '@/domain/measurement/measurement';
 import { createRoomPlan, createRoomValues } from '@/domain/room/createRoom';
 import type { RoomPlan, WallOpening } from '@/domain/room/roomPlan';
@@ -14,6 +15,18 @@ export function parseCorners(text: string): FloorPoint[] {
       const [x, z] = pair.split(',').map(Number);
       return { x, z };
     });
+}
+
+/** A simple polygon with one corner at each of `radiiMm` from the origin, at equal angles. */
+export function createStarOutline(radiiMm: number[]): FloorPoint[] {
+  return radiiMm.map((radiusMm, index) =>
+    rotateFloorPoint({ x: radiusMm, z: 0 }, (2 * Math.PI * index) / radiiMm.length),
+  );
+}
+
+/** Rounded to 0.001 mm, for comparison with typed lengths. */
+export function getRoundedLengthsMm(corners: FloorPoint[]): number[] {
+  return getSideLengths(corners).map((lengthMm) => Number(lengthMm.toFixed(3)));
 }
 
 export const OUTLINES = {
