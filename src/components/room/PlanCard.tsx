@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
+import { ThemedText } from '@/components/ui/ThemedText';
 import { findPlanTarget } from '@/domain/room/drawing/planTarget';
 import { MAX_ZOOM, toPlanPoint } from '@/domain/room/drawing/planViewport';
 import type { RoomPlan } from '@/domain/room/roomPlan';
@@ -16,8 +17,8 @@ import { usePalette } from '@/hooks/usePalette';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { PlanGraphic } from './PlanGraphic';
 
-const SCREEN_HEIGHT_FRACTION = 0.36;
-const MIN_CANVAS_HEIGHT = 240;
+const SCREEN_HEIGHT_FRACTION = 0.37;
+const MIN_CANVAS_HEIGHT = 250;
 const BUTTON_ZOOM_FACTOR = 2;
 const MAX_TAP_DISTANCE = 10;
 
@@ -36,6 +37,7 @@ export function PlanCard({ plan, state }: Props): ReactElement {
   );
   const { size, onLayout } = useCanvasSize(height);
   const { drawing, viewport, zoom, changePan, changeZoom } = usePlanViewport(plan, size);
+  const labelledWallCount = drawing.labels.filter(({ role }) => role === 'length').length;
 
   const tap = Gesture.Tap()
     .withTestId('plan-tap')
@@ -71,6 +73,11 @@ export function PlanCard({ plan, state }: Props): ReactElement {
           <PlanGraphic drawing={drawing} size={size} viewport={viewport} />
         </View>
       </GestureDetector>
+      <ThemedText variant="caption" color="textMuted" isCentered>
+        {labelledWallCount < plan.corners.length
+          ? 'Zoom in to see every length'
+          : 'Tap a wall to type its length'}
+      </ThemedText>
       <View style={styles.toolbar}>
         <IconButton
           icon="remove"
@@ -106,8 +113,13 @@ export function PlanCard({ plan, state }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING_SCALE.md, gap: SPACING_SCALE.sm },
+  card: { padding: 0, overflow: 'hidden' },
   canvas: { alignItems: 'center', overflow: 'hidden' },
-  toolbar: { flexDirection: 'row', gap: SPACING_SCALE.xs },
+  toolbar: {
+    flexDirection: 'row',
+    gap: SPACING_SCALE.xs,
+    padding: SPACING_SCALE.md,
+    paddingTop: SPACING_SCALE.xs,
+  },
   viewSwitch: { marginLeft: 'auto' },
 });

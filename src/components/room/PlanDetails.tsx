@@ -2,55 +2,25 @@
 import type { ReactElement } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { getSideLengths } from '@/domain/geometry/floorPoint';
-import { getSum } from '@/domain/geometry/scalar';
 import { describeQuantities } from '@/domain/room/describeQuantities';
 import { formatOpeningSize } from '@/domain/room/describeRoom';
 import { changeSquaring } from '@/domain/room/editPlan';
 import { getOpeningNames } from '@/domain/room/openings';
 import type { RoomPlan } from '@/domain/room/roomPlan';
-import { formatAreaMm2, formatLengthMm } from '@/domain/units/formatting';
-import { formatUncertainty } from '@/domain/units/quantity';
+import { getWallLengthsMm } from '@/domain/room/walls';
+import { formatLengthMm } from '@/domain/units/formatting';
 import type { RoomPlanState } from '@/hooks/room/useRoomPlan';
 import { useUnitFormat } from '@/hooks/storeHooks';
 import { PlanRow } from './PlanRow';
+import { PlanStatistics } from './PlanStatistics';
 
 type Props = { plan: RoomPlan; state: RoomPlanState };
 
-function SizeRows({ plan, state }: Props): ReactElement {
+function QuantityRows({ plan, state: { values, openSheet } }: Props): ReactElement {
   const format = useUnitFormat();
-  const areaMm2 = state.values?.areaUncertaintyMm2 ?? null;
-  const uncertaintyText =
-    areaMm2 === null ? undefined : formatUncertainty({ kind: 'area', areaMm2 }, format);
   return (
     <RowGroup>
-      <PlanRow
-        title="Floor area"
-        caption={uncertaintyText}
-        valueText={formatAreaMm2(plan.floorAreaMm2, format)}
-      />
-      <PlanRow
-        title="Perimeter"
-        valueText={formatLengthMm(getSum(getSideLengths(plan.corners)), format)}
-      />
-      {plan.squaring && (
-        <SwitchRow
-          icon="tool:angle-right"
-          tone="plan"
-          title="Square corners"
-          caption="Slanted walls stay slanted"
-          isOn={plan.squaring.isEnabled}
-          onChange={(isEnabled) => state.applyEdit(changeSquaring(plan, isEnabled))}
-        />
-      )}
-    </RowGroup>
-  );
-}
-
-function QuantityRows({ plan, state: { openSheet } }: Props): ReactElement {
-  const format = useUnitFormat();
-  return (
-    <RowGroup title="Quantities">
+      {values && <PlanStatistics values={values} />}
       {describeQuantities(plan, format).map(({ title, caption, valueText, isAdjustable }) =>
         valueText === null ? (
           <PlanRow
@@ -79,7 +49,6 @@ export function PlanDetails({ plan, state }: Props): ReactElement {
   const openingNames = getOpeningNames(plan.openings);
   return (
     <>
-      <SizeRows plan={plan} state={state} />
       <QuantityRows plan={plan} state={state} />
       {plan.openings.length > 0 && (
         <RowGroup title="Doors and windows">
@@ -95,7 +64,17 @@ export function PlanDetails({ plan, state }: Props): ReactElement {
         </RowGroup>
       )}
       <RowGroup title="Wall lengths">
-        {getSideLengths(plan.corners).map((lengthMm, wallIndex) => (
+        {plan.squaring && (
+          <SwitchRow
+            icon="tool:angle-right"
+            tone="plan"
+            title="Square corners"
+            caption="Slanted walls stay slanted"
+            isOn={plan.squaring.isEnabled}
+            onChange={(isEnabled) => state.applyEdit(changeSquaring(plan, isEnabled))}
+          />
+        )}
+        {getWallLengthsMm(plan.corners).map((lengthMm, wallIndex) => (
           <PlanRow
             key={wallIndex}
             title={`Wall ${wallIndex + 1}`}

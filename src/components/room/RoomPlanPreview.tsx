@@ -16,7 +16,11 @@ export function RoomPlanPreview({ plan, height = DEFAULT_HEIGHT, highlight }: Pr
   const format = useUnitFormat();
   const { size, onLayout } = useCanvasSize(height);
   const drawing = useMemo(
-    () => drawPlanToFit(plan, size, { format, highlight }),
+    () =>
+      drawPlanToFit(plan, size, {
+        annotation: { format, medium: highlight ? 'inset' : 'screen' },
+        highlight,
+      }),
     [plan, size, format, highlight],
   );
   return (

@@ -11,7 +11,7 @@ type Props = { plan: RoomPlan; size: number };
 export function RoomPlanThumbnail({ plan, size }: Props): ReactElement {
   const drawing = useMemo(() => {
     const outlineSize = size * OUTLINE_FRACTION;
-    return drawPlanToFit(plan, { width: outlineSize, height: outlineSize }, { format: null });
+    return drawPlanToFit(plan, { width: outlineSize, height: outlineSize }, {});
   }, [plan, size]);
   return <PlanGraphic drawing={drawing} size={{ width: size, height: size }} />;
 }

@@ -6,8 +6,8 @@ import { LengthField } from '@/components/ui/LengthField';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { getSideLengths } from '@/domain/geometry/floorPoint';
 import { changeWallLength, type WallEditMode } from '@/domain/room/editPlan';
+import { getWallLengthsMm } from '@/domain/room/walls';
 import { formatAreaMm2 } from '@/domain/units/formatting';
 import { useLengthField } from '@/hooks/length/useLengthField';
 import { useUnitFormat } from '@/hooks/storeHooks';
@@ -31,7 +31,7 @@ type Props = PlanFormProps & { wallIndex: number };
 export function WallForm({ plan, wallIndex, onSubmit, controls }: Props): ReactElement {
   const format = useUnitFormat();
   const [mode, setMode] = useState<WallEditMode>('wholePlan');
-  const field = useLengthField(getSideLengths(plan.corners)[wallIndex], {
+  const field = useLengthField(getWallLengthsMm(plan.corners)[wallIndex], {
     imperialUnit: 'ft',
     findProblem(lengthMm) {
       const edit = changeWallLength(plan, wallIndex, lengthMm, mode);

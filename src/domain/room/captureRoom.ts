@@ -1,7 +1,7 @@
 /** Turns the corners that a user places in AR into a room. */
 import type { PlacedPoint, TrackedPlane } from '@/domain/ar/arTypes';
 import { toStoredPoints } from '@/domain/ar/placedPoints';
-import { getAxisUncertaintyMm, getRelativeScaleUncertainty } from '@/domain/ar/uncertainty';
+import { getAreaUncertaintyMm2 } from '@/domain/area/area';
 import { getFloorDistance, getSideLengths, type FloorPoint } from '@/domain/geometry/floorPoint';
 import { findOutlineError, OUTLINE_ERROR_MESSAGES } from '@/domain/geometry/outlineChecks';
 import { getSum } from '@/domain/geometry/scalar';
@@ -105,17 +105,6 @@ export function findClosingProblem(walk: RoomWalk): string | null {
 
 export function hasLargeDrift({ points, closingPoint }: RoomWalk): boolean {
   return closingPoint !== null && getDriftRatio(points, closingPoint) > LARGE_DRIFT_RATIO;
-}
-
-function getAreaUncertaintyMm2(points: PlacedPoint[], areaMm2: number, hasLidar: boolean): number {
-  const corners = getCorners(points);
-  // Moving a corner changes the area by half the distance between its neighbours.
-  const cornerTermsMm2 = points.map((point, index) => {
-    const previous = corners[(index + corners.length - 1) % corners.length];
-    const next = corners[(index + 1) % corners.length];
-    return (getAxisUncertaintyMm(point) * getFloorDistance(previous, next)) / 2;
-  });
-  return Math.hypot(2 * getRelativeScaleUncertainty(hasLidar) * areaMm2, ...cornerTermsMm2);
 }
 
 /** Returns null while the corners do not enclose a room. */

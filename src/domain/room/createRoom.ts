@@ -1,8 +1,9 @@
 /** Builds a room plan from its outline, and the measurement values that follow from a plan. */
-import { getSideLengths, getSignedArea, type FloorPoint } from '@/domain/geometry/floorPoint';
+import type { FloorPoint } from '@/domain/geometry/floorPoint';
 import { getSum } from '@/domain/geometry/scalar';
 import { createMeasurementValues, type MeasurementValues } from '@/domain/measurement/measurement';
 import type { QuantityAssumptions, RoomPlan } from './roomPlan';
+import { getFloorAreaMm2, getWallLengthsMm } from './walls';
 
 const DEFAULT_ASSUMPTIONS: QuantityAssumptions = {
   paintCoatCount: 2,
@@ -14,7 +15,7 @@ export function createRoomPlan(corners: FloorPoint[], ceilingMm: number | null):
   return {
     corners,
     ceilingMm,
-    floorAreaMm2: Math.abs(getSignedArea(corners)),
+    floorAreaMm2: getFloorAreaMm2(corners),
     openings: [],
     assumptions: DEFAULT_ASSUMPTIONS,
     squaring: null,
@@ -27,7 +28,7 @@ export function createRoomValues(
   roomPlan: RoomPlan,
   fields: Partial<MeasurementValues> = {},
 ): MeasurementValues {
-  const valuesMm = getSideLengths(roomPlan.corners);
+  const valuesMm = getWallLengthsMm(roomPlan.corners);
   return createMeasurementValues(type, {
     ...fields,
     valuesMm,

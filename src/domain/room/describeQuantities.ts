@@ -40,7 +40,7 @@ export function describeQuantities(plan: RoomPlan, format: UnitFormat): Quantity
   return [
     {
       title: 'Walls',
-      caption: describeDeductions(plan.openings) ?? 'No doors or windows yet',
+      caption: describeDeductions(plan.openings) ?? 'No doors or windows taken off',
       valueText: walls && formatAreaMm2(walls.netAreaMm2, format),
       isAdjustable: false,
     },

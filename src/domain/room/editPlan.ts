@@ -1,11 +1,11 @@
 /** The edits that a user makes to a plan. Each returns a new plan, or a message for the user. */
-import { getSignedArea, type FloorPoint } from '@/domain/geometry/floorPoint';
+import type { FloorPoint } from '@/domain/geometry/floorPoint';
 import { MAX_TYPED_LENGTH_MM } from '@/domain/units/parseLengthInput';
 import { exceedsCeiling, refitOpenings } from './openings';
 import { squareOutline } from './refineOutline';
 import { rescaleOutline, stretchOutline } from './resizeOutline';
 import type { RoomPlan, WallOpening } from './roomPlan';
-import { getWalls } from './walls';
+import { getFloorAreaMm2, getWalls } from './walls';
 
 export type PlanEdit = { plan: RoomPlan } | { problem: string };
 export type WallEditMode = 'wholePlan' | 'singleWall';
@@ -15,12 +15,10 @@ const MIN_CEILING_MM = 500;
 
 function replaceCorners(plan: RoomPlan, corners: FloorPoint[]): PlanEdit {
   const walls = getWalls(corners);
-  // Rounded, so that floating-point error does not refuse a length exactly at a limit.
-  const lengthsMm = walls.map(({ lengthMm }) => Math.round(lengthMm));
-  const shortIndex = lengthsMm.findIndex((lengthMm) => lengthMm < MIN_WALL_LENGTH_MM);
+  const shortIndex = walls.findIndex(({ lengthMm }) => lengthMm < MIN_WALL_LENGTH_MM);
   if (shortIndex >= 0)
     return { problem: `Wall ${shortIndex + 1} would be too short. Check the unit` };
-  const longIndex = lengthsMm.findIndex((lengthMm) => lengthMm > MAX_TYPED_LENGTH_MM);
+  const longIndex = walls.findIndex(({ lengthMm }) => lengthMm > MAX_TYPED_LENGTH_MM);
   if (longIndex >= 0) return { problem: `Wall ${longIndex + 1} would be too long. Check the unit` };
 
   const refitted = refitOpenings(plan.openings, walls);
@@ -33,7 +31,7 @@ function replaceCorners(plan: RoomPlan, corners: FloorPoint[]): PlanEdit {
       ...plan,
       corners,
       openings: refitted.openings,
-      floorAreaMm2: Math.abs(getSignedArea(corners)),
+      floorAreaMm2: getFloorAreaMm2(corners),
     },
   };
 }

@@ -1,10 +1,10 @@
 /** What to buy for a room, and the text for those amounts. */
-import { getSideLengths } from '@/domain/geometry/floorPoint';
 import { getSum } from '@/domain/geometry/scalar';
 import { formatDecimal } from '@/domain/units/formatting';
 import { createTextQuantity, type Quantity } from '@/domain/units/quantity';
 import { MM_PER_FOOT, MM_PER_METRE } from '@/domain/units/units';
 import type { RoomPlan } from './roomPlan';
+import { getWallLengthsMm } from './walls';
 
 const LITRES_PER_US_GALLON = 3.785411784;
 const MM2_PER_M2 = MM_PER_METRE ** 2;
@@ -45,7 +45,7 @@ function computeWallQuantities(
 }
 
 export function computeQuantities(plan: RoomPlan): RoomQuantities {
-  const perimeterMm = getSum(getSideLengths(plan.corners));
+  const perimeterMm = getSum(getWallLengthsMm(plan.corners));
   // A window that reaches the floor interrupts the skirting as a door does.
   const gapsMm = plan.openings.filter(({ sillMm }) => sillMm === 0).map(({ widthMm }) => widthMm);
   return {

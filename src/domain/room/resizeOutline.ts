@@ -46,7 +46,8 @@ export function stretchOutline(
 ): FloorPoint[] | null {
   assertWallEdit(corners, wallIndex, lengthMm);
   const walls = getWalls(corners);
-  const { direction, lengthMm: currentLengthMm } = walls[wallIndex];
+  const { direction } = walls[wallIndex];
+  const changeMm = lengthMm - getSideLengths(corners)[wallIndex];
   const getStepCount = (index: number): number => (index - wallIndex + walls.length) % walls.length;
 
   const parallelStepCounts = walls
@@ -61,7 +62,7 @@ export function stretchOutline(
   for (const movedCount of parallelStepCounts.length > 0 ? parallelStepCounts : [1]) {
     const stretchedCorners = corners.map((corner, index) => {
       const isMoved = getStepCount(index) >= 1 && getStepCount(index) <= movedCount;
-      return isMoved ? offsetFloorPoint(corner, direction, lengthMm - currentLengthMm) : corner;
+      return isMoved ? offsetFloorPoint(corner, direction, changeMm) : corner;
     });
     const keepsDirections = getWalls(stretchedCorners).every(
       (wall, index) => getFloorDotProduct(wall.outwardNormal, walls[index].outwardNormal) > 0,

@@ -13,6 +13,9 @@ import {
 } from '@/domain/room/drawing/planViewport';
 import type { RoomPlan } from '@/domain/room/roomPlan';
 import { useUnitFormat } from '@/hooks/storeHooks';
+import { SPACING_SCALE } from '@/theme/tokens';
+
+const PADDING = SPACING_SCALE.md;
 
 type PlanViewportControls = {
   drawing: PlanDrawing;
@@ -27,13 +30,17 @@ export function usePlanViewport(plan: RoomPlan, size: ScreenSize): PlanViewportC
   const format = useUnitFormat();
   const [panZoom, setPanZoom] = useState(NO_PAN_ZOOM);
   const layoutZoom = getLayoutZoom(panZoom.zoom);
-  const fittedDrawing = useMemo(() => drawPlanToFit(plan, size, { format }), [plan, size, format]);
+  const options = useMemo(() => ({ annotation: { format, medium: 'screen' } }) as const, [format]);
+  const fittedDrawing = useMemo(() => {
+    const innerSize = { width: size.width - 2 * PADDING, height: size.height - 2 * PADDING };
+    return drawPlanToFit(plan, innerSize, options);
+  }, [plan, size, options]);
   const drawing = useMemo(
     () =>
       layoutZoom === 1
         ? fittedDrawing
-        : drawPlan(plan, fittedDrawing.mmPerPoint / layoutZoom, { format }),
-    [plan, format, fittedDrawing, layoutZoom],
+        : drawPlan(plan, fittedDrawing.mmPerPoint / layoutZoom, options),
+    [plan, options, fittedDrawing, layoutZoom],
   );
 
   return {

@@ -54,9 +54,7 @@ const CEILING_AIM_MESSAGE = 'Aim at the ceiling above this corner';
 
 function getInstruction(stage: WalkStage, { points, ceilingMm }: RoomWalk): string {
   if (stage === 'closed')
-    return ceilingMm === null
-      ? 'For the height, aim at the ceiling above this corner'
-      : 'All done. View your plan';
+    return ceilingMm === null ? 'Optional: aim at the ceiling above' : 'All done. View your plan';
   if (points.length === MAX_POINT_COUNT)
     return `That is the limit of ${MAX_POINT_COUNT} corners. Return to the first`;
   if (stage === 'closing') return 'Walk back and aim at the first corner again';

@@ -46,7 +46,7 @@ test('an L-shaped room is walked, edited, given openings, saved to a project and
   const [{ valuesMm, projectId, roomPlan }] = await readStoredMeasurements(app.services);
   const [{ name, bytes }] = app.services.exportControls.sharedFiles.get();
   expect(valuesMm.map(Math.round)).toEqual([5100, 2500, 2100, 1500, 3000, 4000]);
-  expect(valuesMm[0]).toBeCloseTo(5100, 6);
+  expect(valuesMm[0]).toBe(5100);
   expect(roomPlan?.ceilingMm).toBeCloseTo(2400, 0);
   expect(projectId).not.toBeNull();
   expect(name).toBe('Lounge.csv');

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { rotateFloorPoint } from '@/domain/geometry/floorVector';
 import { findOutlineError } from '@/domain/geometry/outlineChecks';
 import { createRoomPlan, createRoomValues, replaceRoomPlan } from '@/domain/room/createRoom';
 import {
@@ -9,13 +10,8 @@ import {
 } from '@/domain/room/editPlan';
 import { findOpeningProblem } from '@/domain/room/openings';
 import { rescaleOutline } from '@/domain/room/resizeOutline';
-import {
-  buildOpening,
-  getRoundedLengthsMm,
-  LIVING_ROOM_PLAN,
-  OUTLINES,
-  parseCorners,
-} from '@dev/testing/sampleRooms';
+import { getWallLengthsMm } from '@/domain/room/walls';
+import { buildOpening, LIVING_ROOM_PLAN, OUTLINES, parseCorners } from '@dev/testing/sampleRooms';
 
 const RECTANGLE_PLAN = createRoomPlan(OUTLINES.rectangle, 2400);
 
@@ -28,7 +24,7 @@ describe('rescaling the whole plan', () => {
   test('4 m to 4.2 m makes 4 × 3 m into 4.2 × 3.15 m', () => {
     const plan = unwrapPlan(changeWallLength(RECTANGLE_PLAN, 0, 4200, 'wholePlan'));
 
-    expect(getRoundedLengthsMm(plan.corners)).toEqual([4200, 3150, 4200, 3150]);
+    expect(getWallLengthsMm(plan.corners)).toEqual([4200, 3150, 4200, 3150]);
     expect(plan.floorAreaMm2).toBeCloseTo(13_230_000, 6);
   });
 
@@ -61,7 +57,7 @@ describe('changing only one wall', () => {
   test('4 m to 4.2 m makes 4 × 3 m into a closed 12.60 m²', () => {
     const plan = unwrapPlan(changeWallLength(RECTANGLE_PLAN, 0, 4200, 'singleWall'));
 
-    expect(getRoundedLengthsMm(plan.corners)).toEqual([4200, 3000, 4200, 3000]);
+    expect(getWallLengthsMm(plan.corners)).toEqual([4200, 3000, 4200, 3000]);
     expect(plan.floorAreaMm2).toBe(12_600_000);
   });
 
@@ -70,7 +66,7 @@ describe('changing only one wall', () => {
       changeWallLength(createRoomPlan(OUTLINES.lShape, null), 0, 2500, 'singleWall'),
     );
 
-    expect(getRoundedLengthsMm(plan.corners)).toEqual([2500, 2500, 2000, 1500, 500, 4000]);
+    expect(getWallLengthsMm(plan.corners)).toEqual([2500, 2500, 2000, 1500, 500, 4000]);
   });
 
   test('moves one corner of a triangle', () => {
@@ -83,7 +79,7 @@ describe('changing only one wall', () => {
       ),
     );
 
-    expect(getRoundedLengthsMm(plan.corners)).toEqual([4000, 5000, 3000]);
+    expect(getWallLengthsMm(plan.corners)).toEqual([4000, 5000, 3000]);
   });
 
   test('refuses a length that no wall can take up', () => {
@@ -94,13 +90,13 @@ describe('changing only one wall', () => {
 
   test('gives the typed length, changes at most one other wall and never crosses', () => {
     const original = createRoomPlan(OUTLINES.openPlan, null);
-    const originalLengthsMm = getRoundedLengthsMm(original.corners);
+    const originalLengthsMm = getWallLengthsMm(original.corners);
     fc.assert(
       fc.property(fc.nat(27), fc.integer({ min: 100, max: 6000 }), (wallIndex, lengthMm) => {
         const edit = changeWallLength(original, wallIndex, lengthMm, 'singleWall');
         fc.pre('plan' in edit);
         const { corners } = unwrapPlan(edit);
-        const lengthsMm = getRoundedLengthsMm(corners);
+        const lengthsMm = getWallLengthsMm(corners);
 
         expect(lengthsMm[wallIndex]).toBe(lengthMm);
         expect(
@@ -110,6 +106,18 @@ describe('changing only one wall', () => {
       }),
     );
   });
+});
+
+test('a typed length is stored exactly, at any heading', () => {
+  const modes = fc.constantFrom('wholePlan', 'singleWall');
+  fc.assert(
+    fc.property(fc.double({ min: -4, max: 4, noNaN: true }), modes, (headingRad, mode) => {
+      const corners = OUTLINES.lShape.map((corner) => rotateFloorPoint(corner, headingRad));
+      const plan = unwrapPlan(changeWallLength(createRoomPlan(corners, null), 0, 5105, mode));
+
+      expect(createRoomValues('room', plan).valuesMm[0]).toBe(5105);
+    }),
+  );
 });
 
 describe('openings on a shortened wall', () => {

@@ -6,12 +6,8 @@ import { createPlanCsv } from '@/domain/room/export/planCsv';
 import { createPlanDxf } from '@/domain/room/export/planDxf';
 import { createPlanHtml } from '@/domain/room/export/planHtml';
 import { createPlanSvg } from '@/domain/room/export/planSvg';
-import {
-  getRoundedLengthsMm,
-  LIVING_ROOM_PLAN,
-  OUTLINES,
-  parseCorners,
-} from '@dev/testing/sampleRooms';
+import { getWallLengthsMm } from '@/domain/room/walls';
+import { LIVING_ROOM_PLAN, OUTLINES, parseCorners } from '@dev/testing/sampleRooms';
 
 const METRIC = { unit: 'metric', precision: 2 } as const;
 const IMPERIAL = { unit: 'imperial', precision: 2 } as const;
@@ -31,7 +27,7 @@ describe('DXF', () => {
   });
 
   test('gives back the wall lengths', () => {
-    expect(readPolylines('FLOOR').map(getRoundedLengthsMm)).toEqual([
+    expect(readPolylines('FLOOR').map(getWallLengthsMm)).toEqual([
       [5000, 2500, 2000, 1500, 3000, 4000],
     ]);
   });

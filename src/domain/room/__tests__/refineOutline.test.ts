@@ -2,15 +2,10 @@ import fc from 'fast-check';
 import { getFloorDotProduct, rotateFloorPoint } from '@/domain/geometry/floorVector';
 import { findOutlineError } from '@/domain/geometry/outlineChecks';
 import { refineOutline } from '@/domain/room/refineOutline';
-import { getWalls } from '@/domain/room/walls';
+import { getWallLengthsMm, getWalls } from '@/domain/room/walls';
 import { NOISE_PROFILES } from '@dev/simulation/noiseProfiles';
 import { measureObliqueRetention, measureRoomErrors } from '@dev/simulation/roomTrial';
-import {
-  createStarOutline,
-  getRoundedLengthsMm,
-  OUTLINES,
-  parseCorners,
-} from '@dev/testing/sampleRooms';
+import { createStarOutline, OUTLINES, parseCorners } from '@dev/testing/sampleRooms';
 
 const SEED = 77;
 const TRIAL_COUNT = 150;
@@ -26,7 +21,7 @@ test('an exact room keeps its lengths at any heading', () => {
     fc.property(fc.double({ min: -4, max: 4, noNaN: true }), (headingRad) => {
       const corners = OUTLINES.lShape.map((corner) => rotateFloorPoint(corner, headingRad));
 
-      expect(getRoundedLengthsMm(refineOutline(corners, corners[0]))).toEqual([
+      expect(getWallLengthsMm(refineOutline(corners, corners[0]))).toEqual([
         5000, 2500, 2000, 1500, 3000, 4000,
       ]);
     }),
@@ -36,7 +31,7 @@ test('an exact room keeps its lengths at any heading', () => {
 test('drift of 20 mm per metre walked is removed', () => {
   const driftedCorners = parseCorners('0,0 4080,0 4140,3000 220,3000');
 
-  const lengthsMm = getRoundedLengthsMm(refineOutline(driftedCorners, { x: 280, z: 0 }));
+  const lengthsMm = getWallLengthsMm(refineOutline(driftedCorners, { x: 280, z: 0 }));
 
   [4000, 3000, 4000, 3000].forEach((expectedMm, index) =>
     expect(Math.abs(lengthsMm[index] - expectedMm)).toBeLessThan(3),
@@ -56,8 +51,8 @@ test('with squaring off, the corners stay where they were measured', () => {
 });
 
 test('a bay window and a cut corner keep their shape', () => {
-  expect(getRoundedLengthsMm(refineOutline(OUTLINES.openPlan, null))).toEqual(
-    getRoundedLengthsMm(OUTLINES.openPlan),
+  expect(getWallLengthsMm(refineOutline(OUTLINES.openPlan, null))).toEqual(
+    getWallLengthsMm(OUTLINES.openPlan),
   );
 });
 

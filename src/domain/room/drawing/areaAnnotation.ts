@@ -8,7 +8,7 @@ import type { LabelPlacer } from './labelPlacer';
 import { getPlanBounds, type PlanLabel } from './planDrawing';
 
 // Odd, so that one position is the centre of the outline's bounds.
-const GRID_SIZE = 9;
+const GRID_SIZE = 7;
 // Breaks ties between equally open positions in favour of the centre.
 const CENTER_WEIGHT = 0.3;
 

@@ -4,24 +4,15 @@ import type { ScreenSize } from '@/domain/overlay/screenOverlay';
 import { alignOutline } from '@/domain/room/alignOutline';
 import type { RoomPlan } from '@/domain/room/roomPlan';
 import { getWalls, type Wall } from '@/domain/room/walls';
-import type { UnitFormat } from '@/domain/units/units';
-import { annotateArea } from './areaAnnotation';
-import { LabelPlacer } from './labelPlacer';
+import { annotatePlan, type AnnotationOptions } from './annotatePlan';
 import { getBoxCorners } from './orientedBox';
 import { getPlanBounds, type PlanBounds, type PlanDrawing, type PlanShape } from './planDrawing';
 import type { PlanTarget } from './planTarget';
-import { annotateWallLengths, annotateWallNumbers } from './wallAnnotations';
 import { createWallBodies, createWallShapes, getOpeningOutline } from './wallShapes';
 
-export type DrawingOptions = {
-  /** Null draws no labels and no dimension lines. */
-  format: UnitFormat | null;
-  fontSizePt?: number;
-  hasWallNumbers?: boolean;
-  highlight?: PlanTarget;
-};
+/** Without `annotation`, the drawing has no labels and no dimension lines. */
+type DrawingOptions = { annotation?: AnnotationOptions; highlight?: PlanTarget };
 
-const DEFAULT_FONT_SIZE_PT = 12;
 // Thickness is not measured. It is a drawing convention, kept legible at every scale.
 const WALL_THICKNESS_MM = 100;
 const MIN_WALL_THICKNESS_PT = 2.5;
@@ -43,7 +34,7 @@ function createHighlightShape(
 }
 
 export function drawPlan(plan: RoomPlan, mmPerPoint: number, options: DrawingOptions): PlanDrawing {
-  const { format, fontSizePt = DEFAULT_FONT_SIZE_PT, hasWallNumbers = false, highlight } = options;
+  const { annotation, highlight } = options;
   const corners = alignOutline(plan.corners);
   const walls = getWalls(corners);
   const thicknessMm = clampNumber(
@@ -52,15 +43,10 @@ export function drawPlan(plan: RoomPlan, mmPerPoint: number, options: DrawingOpt
     MAX_WALL_THICKNESS_PT * mmPerPoint,
   );
 
-  const placer = new LabelPlacer(walls, plan.openings, thicknessMm, mmPerPoint, fontSizePt);
-  const annotations = [
-    ...(format ? annotateWallLengths(placer, walls, format) : []),
-    ...(hasWallNumbers ? annotateWallNumbers(placer, walls) : []),
-  ];
-  const labels = [
-    ...annotations.map(({ label }) => label),
-    ...(format ? annotateArea(placer, walls, plan, format) : []),
-  ];
+  const annotations = annotation
+    ? annotatePlan(plan, walls, { thicknessMm, mmPerPoint }, annotation)
+    : [];
+  const labels = annotations.map(({ label }) => label);
   const shapes: PlanShape[] = [
     { role: 'floor', points: corners, isClosed: true },
     ...annotations.flatMap(({ lines }) => lines),
@@ -88,7 +74,7 @@ export function drawPlanToFit(
   size: ScreenSize,
   options: DrawingOptions,
 ): PlanDrawing {
-  const marginPt = options.format ? ANNOTATION_MARGIN_PT : MIN_WALL_THICKNESS_PT;
+  const marginPt = options.annotation ? ANNOTATION_MARGIN_PT : MIN_WALL_THICKNESS_PT;
   const outlineBounds = getPlanBounds(alignOutline(plan.corners));
   let drawing = drawPlan(plan, getFittingScale(outlineBounds, size, marginPt), options);
   for (let stepIndex = 0; stepIndex < MAX_FIT_STEP_COUNT; stepIndex++) {

@@ -2,10 +2,11 @@
 import type { FloorPoint } from '@/domain/geometry/floorPoint';
 import type { WallOpening } from '@/domain/room/roomPlan';
 import { getWallPoint, type Wall } from '@/domain/room/walls';
-import { doBoxesOverlap, type OrientedBox } from './orientedBox';
+import { doBoxesOverlap, getHalfExtentMm, type OrientedBox } from './orientedBox';
 import type { LabelRole, PlanLabel } from './planDrawing';
 
-export const HORIZONTAL: FloorPoint = { x: 1, z: 0 };
+const HORIZONTAL: FloorPoint = { x: 1, z: 0 };
+const VERTICAL: FloorPoint = { x: 0, z: 1 };
 
 const GAP_PT = 1.5;
 const FONT_RATIOS: Record<LabelRole, number> = {
@@ -17,17 +18,33 @@ const FONT_RATIOS: Record<LabelRole, number> = {
 // Upper bounds for bold system fonts, as fractions of the font size.
 const WIDE_GLYPH_RATIO = 0.95;
 const NARROW_GLYPH_RATIO = 0.34;
-const GLYPH_RATIO = 0.66;
+const GLYPH_RATIO = 0.65;
 const PADDING_RATIO = 0.9;
 const LINE_HEIGHT_RATIO = 1.6;
 
 function getGlyphRatio(character: string): number {
   if (character === 'm') return WIDE_GLYPH_RATIO;
-  return ' .′il'.includes(character) ? NARROW_GLYPH_RATIO : GLYPH_RATIO;
+  return ' .′″/il'.includes(character) ? NARROW_GLYPH_RATIO : GLYPH_RATIO;
+}
+
+/** A box with its axis-aligned bounds, which rule out most overlaps cheaply. */
+type Obstacle = { box: OrientedBox; left: number; right: number; top: number; bottom: number };
+
+function createObstacle(box: OrientedBox, marginMm: number): Obstacle {
+  const { x, z } = box.center;
+  const halfWidthMm = getHalfExtentMm(box, HORIZONTAL) + marginMm;
+  const halfHeightMm = getHalfExtentMm(box, VERTICAL) + marginMm;
+  return {
+    box,
+    left: x - halfWidthMm,
+    right: x + halfWidthMm,
+    top: z - halfHeightMm,
+    bottom: z + halfHeightMm,
+  };
 }
 
 export class LabelPlacer {
-  private readonly obstacles: OrientedBox[];
+  private readonly obstacles: Obstacle[];
 
   constructor(
     walls: Wall[],
@@ -50,7 +67,7 @@ export class LabelPlacer {
         widthMm,
         heightMm: widthMm,
       }));
-    this.obstacles = [...wallBoxes, ...swingBoxes];
+    this.obstacles = [...wallBoxes, ...swingBoxes].map((box) => createObstacle(box, 0));
   }
 
   /** A horizontal label at the origin, sized for `text`. */
@@ -72,11 +89,21 @@ export class LabelPlacer {
 
   /** Reserves all of `boxes` and returns true, unless one of them is obstructed. */
   tryReserve(boxes: OrientedBox[]): boolean {
+    if (boxes.some((box) => this.isObstructed(box))) return false;
+    this.obstacles.push(...boxes.map((box) => createObstacle(box, 0)));
+    return true;
+  }
+
+  private isObstructed(box: OrientedBox): boolean {
     const gapMm = GAP_PT * this.mmPerPoint;
-    const isObstructed = boxes.some((box) =>
-      this.obstacles.some((obstacle) => doBoxesOverlap(box, obstacle, gapMm)),
+    const { left, right, top, bottom } = createObstacle(box, gapMm);
+    return this.obstacles.some(
+      (other) =>
+        other.left < right &&
+        other.right > left &&
+        other.top < bottom &&
+        other.bottom > top &&
+        doBoxesOverlap(box, other.box, gapMm),
     );
-    if (!isObstructed) this.obstacles.push(...boxes);
-    return !isObstructed;
   }
 }

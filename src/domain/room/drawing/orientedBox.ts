@@ -1,6 +1,10 @@
 /** Rotated rectangles, for keeping labels clear of each other and of the walls. */
 import { getFloorDistance, type FloorPoint } from '@/domain/geometry/floorPoint';
-import { getFloorDotProduct, offsetFloorPoint } from '@/domain/geometry/floorVector';
+import {
+  getFloorDotProduct,
+  offsetFloorPoint,
+  subtractFloorPoints,
+} from '@/domain/geometry/floorVector';
 
 /** `widthMm` is measured along the unit vector `direction`. */
 export type OrientedBox = {
@@ -26,10 +30,7 @@ export function getHalfExtentMm(
 
 /** The separating axis test. Boxes nearer than `gapMm` count as overlapping. */
 export function doBoxesOverlap(a: OrientedBox, b: OrientedBox, gapMm: number): boolean {
-  const x = a.center.x - b.center.x;
-  const z = a.center.z - b.center.z;
-  const reachMm = (a.widthMm + a.heightMm + b.widthMm + b.heightMm) / 2 + gapMm;
-  if (x * x + z * z > reachMm * reachMm) return false;
+  const offset = subtractFloorPoints(a.center, b.center);
   const axes = [
     a.direction,
     getPerpendicular(a.direction),
@@ -38,7 +39,7 @@ export function doBoxesOverlap(a: OrientedBox, b: OrientedBox, gapMm: number): b
   ];
   return axes.every(
     (axis) =>
-      Math.abs(getFloorDotProduct({ x, z }, axis)) <
+      Math.abs(getFloorDotProduct(offset, axis)) <
       getHalfExtentMm(a, axis) + getHalfExtentMm(b, axis) + gapMm,
   );
 }

@@ -1,21 +1,24 @@
-/** The length and the number of each wall. */
+/** The ways to attach a label to a wall. Each returns null when there is no free space. */
 import type { FloorPoint } from '@/domain/geometry/floorPoint';
-import { offsetFloorPoint, rotateFloorPoint } from '@/domain/geometry/floorVector';
-import { toRadians } from '@/domain/geometry/scalar';
-import { getWallPoint, type Wall } from '@/domain/room/walls';
-import { formatLengthMm } from '@/domain/units/formatting';
-import type { UnitFormat } from '@/domain/units/units';
+import {
+  getFloorDotProduct,
+  offsetFloorPoint,
+  rotateFloorPoint,
+} from '@/domain/geometry/floorVector';
+import { clampNumber, toRadians } from '@/domain/geometry/scalar';
+import { getAdjacentWalls, getWallPoint, type Wall } from '@/domain/room/walls';
 import type { LabelPlacer } from './labelPlacer';
 import { createSegmentBox, getHalfExtentMm, type OrientedBox } from './orientedBox';
 import type { PlanLabel, PlanShape } from './planDrawing';
 
 export type Annotation = { label: PlanLabel; lines: PlanShape[] };
 
+/** The leader lines to try, best first. Angles are measured from the wall's normal. */
+export type LeaderRules = { lengthsPt: number[]; anglesDeg: number[] };
+
 const WALL_CLEARANCE_PT = 5;
 const TICK_LENGTH_PT = 4;
 const LEADER_START_PT = 2;
-const LEADER_LENGTHS_PT = [8, 18, 30, 44];
-const LEADER_ANGLES_DEG = [0, 30, -30, 55, -55];
 // Positions along a wall, as fractions of the length that its label leaves free.
 const SLIDE_FRACTIONS = [0, 0.25, -0.25, 0.5, -0.5];
 // A wall within about 1° of vertical reads upwards, whichever way it leans.
@@ -37,23 +40,39 @@ function reserveAlongWall(
   wall: Wall,
   box: OrientedBox,
   outwardMm: number,
+  preferredAlongMm = wall.lengthMm / 2,
 ): OrientedBox | undefined {
   const freeLengthMm = Math.max(0, wall.lengthMm - box.widthMm);
-  return SLIDE_FRACTIONS.map((fraction) => ({
-    ...box,
-    center: getWallPoint(wall, wall.lengthMm / 2 + fraction * freeLengthMm, outwardMm),
-  })).find((candidate) => placer.tryReserve([candidate]));
+  const slidePositionsMm = SLIDE_FRACTIONS.map(
+    (fraction) => wall.lengthMm / 2 + fraction * freeLengthMm,
+  );
+  return [...new Set([preferredAlongMm, ...slidePositionsMm])]
+    .map((alongMm) => ({ ...box, center: getWallPoint(wall, alongMm, outwardMm) }))
+    .find((candidate) => placer.tryReserve([candidate]));
 }
 
-function placeOnDimensionLine(
+/** The middle of a wall, moved away from an inward corner, where the next wall needs `depthMm`. */
+function getClearMiddleMm(walls: Wall[], wallIndex: number, depthMm: number): number {
+  const { lengthMm, outwardNormal } = walls[wallIndex];
+  const { previous, next } = getAdjacentWalls(walls, wallIndex);
+  const startMm = depthMm * Math.max(0, -getFloorDotProduct(previous.direction, outwardNormal));
+  const endMm = lengthMm - depthMm * Math.max(0, getFloorDotProduct(next.direction, outwardNormal));
+  return clampNumber((startMm + endMm) / 2, 0, lengthMm);
+}
+
+/** Places `label` outside its wall and parallel to it, on a line as long as the wall. */
+export function placeOnDimensionLine(
   placer: LabelPlacer,
-  wall: Wall,
+  walls: Wall[],
+  wallIndex: number,
   label: PlanLabel,
 ): Annotation | null {
+  const wall = walls[wallIndex];
   const outwardMm =
     placer.thicknessMm + WALL_CLEARANCE_PT * placer.mmPerPoint + label.box.heightMm / 2;
+  const middleMm = getClearMiddleMm(walls, wallIndex, outwardMm + label.box.heightMm / 2);
   const parallelBox = { ...label.box, direction: getReadingDirection(wall) };
-  const box = reserveAlongWall(placer, wall, parallelBox, outwardMm);
+  const box = reserveAlongWall(placer, wall, parallelBox, outwardMm, middleMm);
   if (!box) return null;
   const tickMm = TICK_LENGTH_PT * placer.mmPerPoint;
   const ticks = [0, wall.lengthMm].map((alongMm) =>
@@ -69,14 +88,31 @@ function placeOnDimensionLine(
   return { label: { ...label, box }, lines: [line, ...ticks] };
 }
 
-/** Places a horizontal label away from `wall`, on either side, with a line that points at it. */
-function placeOnLeader(placer: LabelPlacer, wall: Wall, label: PlanLabel): Annotation | null {
+/** Places `label` against the inner face of `wall`. */
+export function placeInsideWall(
+  placer: LabelPlacer,
+  wall: Wall,
+  label: PlanLabel,
+): Annotation | null {
+  const inwardMm =
+    LEADER_START_PT * placer.mmPerPoint + getHalfExtentMm(label.box, wall.outwardNormal);
+  const box = reserveAlongWall(placer, wall, label.box, -inwardMm);
+  return box ? { label: { ...label, box }, lines: [] } : null;
+}
+
+/** Places `label` on either side of `wall`, on the first free line that points at it. */
+export function placeOnLeader(
+  placer: LabelPlacer,
+  wall: Wall,
+  label: PlanLabel,
+  { lengthsPt, anglesDeg }: LeaderRules,
+): Annotation | null {
   const { thicknessMm, mmPerPoint } = placer;
   const sides = [
     { faceMm: thicknessMm, sign: 1 },
     { faceMm: 0, sign: -1 },
   ];
-  for (const lengthPt of LEADER_LENGTHS_PT) {
+  for (const lengthPt of lengthsPt) {
     for (const { faceMm, sign } of sides) {
       const anchor = getWallPoint(wall, wall.lengthMm / 2, faceMm);
       const start = offsetFloorPoint(
@@ -84,7 +120,7 @@ function placeOnLeader(placer: LabelPlacer, wall: Wall, label: PlanLabel): Annot
         wall.outwardNormal,
         sign * LEADER_START_PT * mmPerPoint,
       );
-      for (const angleDeg of LEADER_ANGLES_DEG) {
+      for (const angleDeg of anglesDeg) {
         const direction = rotateFloorPoint(wall.outwardNormal, toRadians(angleDeg));
         const distanceMm = lengthPt * mmPerPoint + getHalfExtentMm(label.box, direction);
         const box = { ...label.box, center: offsetFloorPoint(start, direction, sign * distanceMm) };
@@ -94,32 +130,4 @@ function placeOnLeader(placer: LabelPlacer, wall: Wall, label: PlanLabel): Annot
     }
   }
   return null;
-}
-
-/** Long walls are served first. A wall has no label when there is no free space at this scale. */
-export function annotateWallLengths(
-  placer: LabelPlacer,
-  walls: Wall[],
-  format: UnitFormat,
-): Annotation[] {
-  return walls
-    .map((wall, wallIndex) => ({ wall, wallIndex }))
-    .sort((a, b) => b.wall.lengthMm - a.wall.lengthMm)
-    .flatMap(({ wall, wallIndex }) => {
-      const label = placer.createLabel('length', formatLengthMm(wall.lengthMm, format), wallIndex);
-      return placeOnDimensionLine(placer, wall, label) ?? placeOnLeader(placer, wall, label) ?? [];
-    });
-}
-
-/** Numbers sit inside the room, and match the rows of the wall list. */
-export function annotateWallNumbers(placer: LabelPlacer, walls: Wall[]): Annotation[] {
-  return walls.flatMap((wall, wallIndex) => {
-    const label = placer.createLabel('wallNumber', String(wallIndex + 1), wallIndex);
-    const inwardMm =
-      LEADER_START_PT * placer.mmPerPoint + getHalfExtentMm(label.box, wall.outwardNormal);
-    const box = reserveAlongWall(placer, wall, label.box, -inwardMm);
-    return box
-      ? { label: { ...label, box }, lines: [] }
-      : (placeOnLeader(placer, wall, label) ?? []);
-  });
 }

@@ -2,7 +2,7 @@
 import type { FloorPoint } from '@/domain/geometry/floorPoint';
 import { getFloorDotProduct, offsetFloorPoint } from '@/domain/geometry/floorVector';
 import type { WallOpening } from '@/domain/room/roomPlan';
-import { getWallOpenings, getWallPoint, type Wall } from '@/domain/room/walls';
+import { getAdjacentWalls, getWallOpenings, getWallPoint, type Wall } from '@/domain/room/walls';
 import type { PlanShape } from './planDrawing';
 
 const DOOR_ARC_SEGMENT_COUNT = 16;
@@ -29,8 +29,7 @@ export function createWallBodies(
   thicknessMm: number,
 ): FloorPoint[][] {
   const wall = walls[wallIndex];
-  const previous = walls[(wallIndex + walls.length - 1) % walls.length];
-  const next = walls[(wallIndex + 1) % walls.length];
+  const { previous, next } = getAdjacentWalls(walls, wallIndex);
   const startSections = [
     [wall.start, getOuterCorner(previous, wall, thicknessMm)],
     ...openings.map(({ offsetMm, widthMm }) =>

@@ -31,8 +31,11 @@ const PLAN_STYLES = `
 .scale p:first-child { flex: 1; }
 .bar { flex: none; height: 5pt; margin-left: 6pt; border: 1pt solid ${LIGHT_PALETTE.text}; border-top: 0; }
 .walls { display: flex; flex-wrap: wrap; }
-.walls p { width: 25%; padding: 3pt 0; border-bottom: 0.5pt solid ${LIGHT_PALETTE.border}; }
-section { margin-top: 18pt; }
+.walls p { width: 25%; padding: 2pt 0; border-bottom: 0.5pt solid ${LIGHT_PALETTE.border}; }
+th, td { padding-top: 2pt; padding-bottom: 2pt; }
+.footnote { margin-top: 2pt; }
+section { margin-top: 12pt; }
+h1 { font-size: 22pt; }
 h2 { font-size: 12pt; margin-bottom: 2pt; }
 `;
 
@@ -103,7 +106,7 @@ export function createPlanHtml(
 <html lang="en"><head><meta charset="utf-8"><title>${escapeMarkup(name)}</title><style>${REPORT_STYLES}${PLAN_STYLES}</style></head>
 <body><header><p class="brand">Truespan</p><h1><bdi>${escapeMarkup(name)}</bdi></h1><p class="muted">${facts.join(' · ')}</p></header>
 ${buildDrawing(plan, format)}
+<p class="footnote">Inside dimensions, measured with a phone; wall thickness is symbolic. Check on site before ordering or cutting.</p>
 ${buildWalls(plan, format)}${buildOpenings(plan, format)}${buildQuantities(plan, format)}
-<footer>Dimensions are to the inner faces of the walls. Wall thickness and door swings are symbolic. Measured with a phone: check critical dimensions on site before ordering or cutting.</footer>
 </body></html>`;
 }

@@ -52,6 +52,6 @@ export function serializeDrawingAsSvg(drawing: PlanDrawing, size: ScreenSize): s
 
 /** The plan with numbered walls, fitted to `size` points. */
 export function createPlanSvg(plan: RoomPlan, format: UnitFormat, size: ScreenSize): string {
-  const drawing = drawPlanToFit(plan, size, { format, fontSizePt: 9, hasWallNumbers: true });
+  const drawing = drawPlanToFit(plan, size, { annotation: { format, medium: 'print' } });
   return serializeDrawingAsSvg(drawing, size);
 }

@@ -1,12 +1,12 @@
 /** The standard scales of a printed plan. */
 import type { ScreenSize } from '@/domain/overlay/screenOverlay';
+import { alignOutline } from '@/domain/room/alignOutline';
 import { drawPlan, getFittingScale } from '@/domain/room/drawing/drawPlan';
-import type { PlanDrawing } from '@/domain/room/drawing/planDrawing';
+import { getPlanBounds, type PlanDrawing } from '@/domain/room/drawing/planDrawing';
 import type { RoomPlan } from '@/domain/room/roomPlan';
 import { MM_PER_INCH, type UnitFormat, type UnitSystem } from '@/domain/units/units';
 
 const MM_PER_PRINTED_POINT = MM_PER_INCH / 72;
-const PRINT_FONT_SIZE_PT = 8;
 
 // The scales that are found on scale rules, largest first.
 const SCALE_DENOMINATORS: Record<UnitSystem, number[]> = {
@@ -21,9 +21,7 @@ export function drawPlanForPrint(
   denominator: number,
 ): PlanDrawing {
   return drawPlan(plan, denominator * MM_PER_PRINTED_POINT, {
-    format,
-    fontSizePt: PRINT_FONT_SIZE_PT,
-    hasWallNumbers: true,
+    annotation: { format, medium: 'print' },
   });
 }
 
@@ -33,7 +31,9 @@ export function drawPlanToStandardScale(
   format: UnitFormat,
   size: ScreenSize,
 ): { drawing: PlanDrawing; denominator: number } {
+  const outlineScale = getFittingScale(getPlanBounds(alignOutline(plan.corners)), size);
   for (const denominator of SCALE_DENOMINATORS[format.unit]) {
+    if (denominator * MM_PER_PRINTED_POINT < outlineScale) continue;
     const drawing = drawPlanForPrint(plan, format, denominator);
     if (getFittingScale(drawing.bounds, size) <= drawing.mmPerPoint)
       return { drawing, denominator };
