@@ -8,6 +8,7 @@ import { MIN_CORNER_COUNT } from '@/domain/room/captureRoom';
 import { getWallLengthMm } from '@/domain/room/captureScene';
 import { formatAreaMm2, formatLengthMm } from '@/domain/units/formatting';
 import { useFrameValue } from '@/hooks/ar/useFrameValue';
+import { usePlacementAction } from '@/hooks/ar/usePlacementAction';
 import type { RoomCapture } from '@/hooks/room/useRoomCapture';
 import { useUnitFormat } from '@/hooks/storeHooks';
 import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
@@ -50,13 +51,15 @@ export function CaptureReadout({ capture }: Props): ReactElement {
     closing: { label: 'Skip', variant: 'neutral' as const, onPress: capture.closeWithoutMeasuring },
     closed: { label: 'View plan', onPress: capture.draft.openPlan },
   }[stage];
+  // The button changes its meaning with each press, so a double tap would skip a stage.
+  const pressNext = usePlacementAction(nextAction.onPress);
 
   return (
     <View style={styles.row}>
       <View style={styles.reading}>
         {closedValues ? <AreaReadout values={closedValues} /> : <WallReadout capture={capture} />}
       </View>
-      <ActionButton {...nextAction} isCompact style={styles.action} />
+      <ActionButton {...nextAction} onPress={pressNext} isCompact style={styles.action} />
     </View>
   );
 }

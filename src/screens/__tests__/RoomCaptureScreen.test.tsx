@@ -12,6 +12,7 @@ import {
 import { openRoomCapture, submitFields } from '@dev/testing/roomActions';
 import { addPointsAt, aimAt, pressButton, submitSaveSheet } from '@dev/testing/userActions';
 
+const READING_TIME_MS = 1000;
 const MAT_CORNERS = [LANDMARKS.matCorner1, LANDMARKS.matCorner2, LANDMARKS.matCorner3];
 
 async function walkRoom(app: RenderedApp) {
@@ -90,9 +91,19 @@ test('Skip closes the room without returning to the first corner', async () => {
   const app = await openWithThreeCorners();
 
   await pressButton(app, 'Finish');
+  await advanceTime(READING_TIME_MS);
   await pressButton(app, 'Skip');
 
   expect(screen.getByText('3.00 m²')).toBeOnTheScreen();
+});
+
+test('a double tap on Finish does not skip the return to the first corner', async () => {
+  const app = await openWithThreeCorners();
+
+  await pressButton(app, 'Finish');
+  await pressButton(app, 'Skip');
+
+  expect(screen.getByRole('button', { name: 'Close room' })).toBeOnTheScreen();
 });
 
 test('Undo opens a closed room again and keeps its corners', async () => {
@@ -137,6 +148,7 @@ test('after a camera restart, the corners so far still become a plan', async () 
   await advanceTime(1000);
 
   await pressButton(app, 'Finish');
+  await advanceTime(READING_TIME_MS);
   await pressButton(app, 'View plan');
 
   expect(screen.getByLabelText('Floor area: 3.00 m²')).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getSignedArea } from '@/domain/geometry/floorPoint';
 import { rotateFloorPoint } from '@/domain/geometry/floorVector';
 import { createRoomPlan } from '@/domain/room/createRoom';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { rotateFloorPoint } from '@/domain/geometry/floorVector';
 import { findOutlineError } from '@/domain/geometry/outlineChecks';
 import { createRoomPlan, createRoomValues, replaceRoomPlan } from '@/domain/room/createRoom';

@@ -1,4 +1,4 @@
-import DxfParser, { type IPolylineEntity, type ITextEntity } from 'dxf-parser';
+import { DxfParser, type IPolylineEntity, type ITextEntity } from 'dxf-parser';
 import { parse } from 'papaparse';
 import { getSignedArea } from '@/domain/geometry/floorPoint';
 import { createRoomPlan } from '@/domain/room/createRoom';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getFloorDotProduct, rotateFloorPoint } from '@/domain/geometry/floorVector';
 import { findOutlineError } from '@/domain/geometry/outlineChecks';
 import { refineOutline } from '@/domain/room/refineOutline';
