@@ -5,9 +5,9 @@ import { DARK_PALETTE, FIXED_COLORS, LIGHT_PALETTE, type Palette } from './palet
 export const LEVEL_REACHED_PALETTE: Palette = {
   ...DARK_PALETTE,
   page: '#0A7753',
-  card: '#075C40',
-  fill: '#075C40',
-  raisedFill: '#03402C',
+  card: '#054F37',
+  fill: '#054F37',
+  raisedFill: '#02301F',
   border: '#4D9C80',
   outline: '#A5DBC6',
   textMuted: '#E1F7EE',
@@ -24,11 +24,12 @@ export const ACTIVE_TOGGLE_PALETTE: Palette = {
 };
 
 export const INSTRUMENT_COLORS = {
+  levelGround: '#086546',
   vialCenter: '#FFE977',
   vialRim: '#F2BE00',
   bubble: 'rgba(255, 255, 255, 0.82)',
   bubbleRim: '#8A6A00',
-  dialOnGround: 'rgba(255, 255, 255, 0.8)',
+
   rulerSpan: 'rgba(37, 99, 235, 0.12)',
   beam: '#FFF3B8',
 };

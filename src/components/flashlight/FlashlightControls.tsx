@@ -52,6 +52,6 @@ export function FlashlightControls({ flashlight }: { flashlight: Flashlight }): 
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING_SCALE.lg, padding: SPACING_SCALE.lg },
+  controls: { gap: SPACING_SCALE.lg, padding: SPACING_SCALE.lg, paddingTop: SPACING_SCALE.xl },
   power: { alignItems: 'center', gap: SPACING_SCALE.xs },
 });

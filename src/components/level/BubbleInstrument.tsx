@@ -115,7 +115,12 @@ export function BubbleInstrument({ tracker, indication }: LevelSource): ReactEle
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: SPACING_SCALE.sm, paddingHorizontal: SPACING_SCALE.lg },
+  column: {
+    flex: 1,
+    justifyContent: 'space-evenly',
+    gap: SPACING_SCALE.xs,
+    paddingHorizontal: SPACING_SCALE.lg,
+  },
   row: { flexDirection: 'row' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   trailing: { alignSelf: 'flex-end' },

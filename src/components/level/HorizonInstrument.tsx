@@ -16,7 +16,7 @@ import { DIAL_TICK_LENGTH, DialTicks } from './DialTicks';
 import { AdjustmentReadout, AngleReadout } from './LevelReadouts';
 
 // Space around the dial for the adjustment, which circles it as the phone turns.
-const DIAL_MARGIN = 46;
+const DIAL_MARGIN = 40;
 const MAX_DIAL_DIAMETER = 440;
 const FLAT_TRAVEL = 44;
 
@@ -26,12 +26,15 @@ export function HorizonInstrument({ tracker, indication, isLevel }: Props): Reac
   const palette = usePalette();
   const frame = useSafeAreaFrame();
   const { width, height, isMeasured, onLayout } = useLayoutSize();
-  const isFlat = useReadingValue(tracker, ({ pose }) => pose === 'flat');
+  const edgeIndex = useReadingValue(tracker, (reading) =>
+    reading.pose === 'upright' ? reading.edgeIndex : null,
+  );
+  const isFlat = edgeIndex === null;
   const reference = useReadingValue(tracker, describeReference);
   const dialDiameter = Math.min(Math.min(width, height) - 2 * DIAL_MARGIN, MAX_DIAL_DIAMETER);
   const discDiameter = dialDiameter - 2 * (DIAL_TICK_LENGTH + 8);
   const screenDiagonal = Math.hypot(frame.width, frame.height);
-  const groundColor = isLevel ? palette.card : palette.accentFill;
+  const groundColor = isLevel ? INSTRUMENT_COLORS.levelGround : palette.accentFill;
 
   const horizonStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${indication.get().horizonRotationDeg}deg` }],
@@ -58,26 +61,31 @@ export function HorizonInstrument({ tracker, indication, isLevel }: Props): Reac
         </Animated.View>
       )}
       <View style={createCircleStyle(dialDiameter)}>
-        <DialTicks
-          diameter={dialDiameter}
-          color={palette.isDark ? INSTRUMENT_COLORS.dialOnGround : palette.text}
-        />
+        <DialTicks diameter={dialDiameter} color={palette.text} />
       </View>
-      <Animated.View style={[createCircleStyle(dialDiameter + 2 * DIAL_MARGIN), horizonStyle]}>
-        <View style={[createCircleStyle(discDiameter), { backgroundColor: palette.page }]}>
-          <ThemedText
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE.display}
-          >
-            {reference}
-          </ThemedText>
-          <AngleReadout tracker={tracker} fontSize={discDiameter * 0.27} />
-        </View>
-        <View style={styles.adjustment}>
-          <AdjustmentReadout tracker={tracker} />
-        </View>
+      <Animated.View
+        style={[createCircleStyle(discDiameter), { backgroundColor: palette.page }, horizonStyle]}
+      >
+        <ThemedText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+        >
+          {reference}
+        </ThemedText>
+        <AngleReadout tracker={tracker} fontSize={discDiameter * 0.25} />
       </Animated.View>
+      {/* Turned in quarter steps, because the adjustment would leave the screen on a diagonal. */}
+      <View
+        style={[
+          createCircleStyle(dialDiameter + 2 * DIAL_MARGIN),
+          { transform: [{ rotate: `${(edgeIndex ?? 0) * 90}deg` }] },
+        ]}
+      >
+        <View style={styles.adjustment}>
+          <AdjustmentReadout tracker={tracker} groundColor={isFlat ? undefined : groundColor} />
+        </View>
+      </View>
     </View>
   );
 }

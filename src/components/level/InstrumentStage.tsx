@@ -11,9 +11,10 @@ export function InstrumentStage({
   children: (sideLength: number) => ReactNode;
 }): ReactElement {
   const { width, height, isMeasured, onLayout } = useLayoutSize();
-  const sideLength = Math.min(width, height, MAX_SIDE_LENGTH);
+  const maxHeight = Math.min(width, MAX_SIDE_LENGTH);
+  const sideLength = Math.min(height, maxHeight);
   return (
-    <View aria-hidden onLayout={onLayout} style={styles.stage}>
+    <View aria-hidden onLayout={onLayout} style={[styles.stage, { maxHeight }]}>
       {isMeasured && (
         <View style={[styles.square, { width: sideLength, height: sideLength }]}>
           {children(sideLength)}

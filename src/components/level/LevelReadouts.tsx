@@ -10,6 +10,7 @@ import { useReadingValue } from '@/hooks/level/useReadingValue';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
 import type { LevelTracker } from '@/services/level/levelTracker';
+import { FIXED_COLORS } from '@/theme/palettes';
 import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
 type Props = { tracker: LevelTracker };
@@ -65,6 +66,8 @@ export function AxisReadout({
       </ThemedText>
       <ThemedText
         variant={variant}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE.display}
         style={styles.figures}
       >
@@ -74,19 +77,24 @@ export function AxisReadout({
   );
 }
 
-export function AdjustmentReadout({ tracker }: Props): ReactElement {
+/** `groundColor` is the colour beneath the text, where that is not the page. */
+export function AdjustmentReadout({
+  tracker,
+  groundColor,
+}: Props & { groundColor?: string }): ReactElement {
   const palette = usePalette();
   const adjustment = useReadingValue(tracker, describeAdjustment);
   const isLevel = useReadingValue(tracker, (reading) => reading.isLevel);
+  const color = groundColor ? FIXED_COLORS.white : palette.text;
   useAnnouncement(adjustment);
   return (
-    <View testID="level-readout" style={[styles.pill, { backgroundColor: palette.card }]}>
-      <AppIcon
-        name={isLevel ? 'checkmark-circle' : 'arrow-down'}
-        color={palette.accent}
-        size={18}
-      />
-      <ThemedText variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+    <View testID="level-readout" style={[styles.adjustment, { backgroundColor: groundColor }]}>
+      <AppIcon name={isLevel ? 'checkmark-circle' : 'arrow-down'} color={color} size={20} />
+      <ThemedText
+        variant="value"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+        style={[styles.adjustmentText, { color }]}
+      >
         {adjustment}
       </ThemedText>
     </View>
@@ -97,13 +105,14 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
   axis: { flex: 1 },
   figures: { fontVariant: ['tabular-nums'] },
-  pill: {
+  adjustment: {
     alignSelf: 'center',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING_SCALE.sm,
-    paddingHorizontal: SPACING_SCALE.lg,
-    paddingVertical: 6,
-    borderRadius: CORNER_RADIUS.full,
+    gap: SPACING_SCALE.xs,
+    padding: SPACING_SCALE.xs,
+    borderRadius: CORNER_RADIUS.sm,
   },
+  adjustmentText: { flexShrink: 1 },
 });

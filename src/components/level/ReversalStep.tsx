@@ -21,6 +21,8 @@ import { usePalette } from '@/hooks/usePalette';
 import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
 import { ReversalIllustration } from './ReversalIllustration';
 
+const ILLUSTRATION_HEIGHT_RATIO = 0.24;
+
 const ERROR_MESSAGES: Record<ReversalError, { message: string; detail: string }> = {
   no_reading: { message: 'Too few readings arrived', detail: 'Take the reading again.' },
   moving: {
@@ -91,9 +93,8 @@ export function ReversalStep({ reversal }: { reversal: ReversalCalibration }): R
       {error && <StatusBanner {...ERROR_MESSAGES[error]} />}
       <SurfaceCard>
         <ReversalIllustration
-          isTurned={firstReading !== null}
-          isUpright={firstReading?.pose === 'upright'}
-          height={frame.height * (frame.height > 700 ? 0.28 : 0.2)}
+          firstPose={firstReading?.pose}
+          height={frame.height * ILLUSTRATION_HEIGHT_RATIO}
         />
       </SurfaceCard>
       <View style={styles.text}>

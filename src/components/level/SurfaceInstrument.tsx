@@ -74,7 +74,12 @@ export function SurfaceInstrument(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: SPACING_SCALE.sm, paddingHorizontal: SPACING_SCALE.lg },
+  column: {
+    flex: 1,
+    justifyContent: 'space-evenly',
+    gap: SPACING_SCALE.xs,
+    paddingHorizontal: SPACING_SCALE.lg,
+  },
   readouts: { flexDirection: 'row', alignItems: 'center' },
   horizontalLine: { position: 'absolute', width: '100%', height: 1 },
   verticalLine: { position: 'absolute', width: 1, height: '100%' },

@@ -79,10 +79,10 @@ export function CardCalibration({ scale, onCancel, onConfirm }: Props): ReactEle
           <ThemedText role="heading" variant="subheading">
             Calibrate with a card
           </ThemedText>
-          <ThemedText variant="caption" color="textMuted">
-            1. Lay a bank card on the yellow shape, with its top edge on the top line.
+          <ThemedText variant="label" color="textMuted" style={styles.step}>
+            1. Cover the yellow shape with a bank card, from the top line down.
           </ThemedText>
-          <ThemedText variant="caption" color="textMuted">
+          <ThemedText variant="label" color="textMuted" style={styles.step}>
             2. Move the blue line to the card’s bottom edge.
           </ThemedText>
           <FineStepper onStep={stepCard} />
@@ -113,5 +113,6 @@ const styles = StyleSheet.create({
   cardLabel: { color: FIXED_COLORS.ink },
   topLine: { position: 'absolute', right: 0, left: 0, height: 2 },
   instructions: { gap: SPACING_SCALE.sm, padding: SPACING_SCALE.md },
+  step: { fontWeight: '400' },
   actions: { gap: SPACING_SCALE.sm },
 });

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { listRulerTicks } from '@/domain/ruler/rulerTicks';
 import type { UnitSystem } from '@/domain/units/units';
 import { FIXED_COLORS } from '@/theme/palettes';
-import { SPACING_SCALE, TEXT_STYLES } from '@/theme/tokens';
+import { CORNER_RADIUS, SPACING_SCALE, TEXT_STYLES } from '@/theme/tokens';
 
 const LABEL_COLUMN_WIDTH = 44;
 const LABEL_HEIGHT = TEXT_STYLES.value.lineHeight;
@@ -20,7 +20,7 @@ export const RulerTape = memo(function RulerTape({
   unit,
 }: Props): ReactElement {
   const tickLength = width - LABEL_COLUMN_WIDTH;
-  const labelLeft = tickLength + SPACING_SCALE.sm;
+  const labelLeft = tickLength + SPACING_SCALE.xs;
   const ticks = listRulerTicks((height - zeroY) * mmPerPoint, unit).map((tick) => ({
     ...tick,
     y: zeroY + tick.positionMm / mmPerPoint,
@@ -30,31 +30,28 @@ export const RulerTape = memo(function RulerTape({
     pathTicks.map(({ y, lengthFraction }) => `M0 ${y}h${lengthFraction * tickLength}`).join('');
 
   return (
-    <View aria-hidden style={[styles.tape, { width }]}>
-      <Svg width={width} height={height}>
-        <Path d={createPath(ticks)} stroke={FIXED_COLORS.ink} strokeWidth={1} />
-        <Path d={createPath(labelledTicks)} stroke={FIXED_COLORS.ink} strokeWidth={2} />
-      </Svg>
-      <Text
-        allowFontScaling={false}
-        style={[styles.label, { left: SPACING_SCALE.sm, top: zeroY - LABEL_HEIGHT - 8 }]}
-      >
-        {unit === 'metric' ? 'cm' : 'in'}
-      </Text>
-      {labelledTicks.map(({ label, y }, index) => (
-        <Text
-          key={label}
-          allowFontScaling={false}
-          // The zero sits below its tick, clear of the marker that starts there.
-          style={[
-            styles.label,
-            { left: labelLeft, top: index === 0 ? y + 2 : y - LABEL_HEIGHT / 2 },
-          ]}
-        >
-          {label}
+    <>
+      <View style={[styles.tape, { width }]}>
+        <Svg width={width} height={height}>
+          <Path d={createPath(ticks)} stroke={FIXED_COLORS.ink} strokeWidth={1} />
+          <Path d={createPath(labelledTicks)} stroke={FIXED_COLORS.ink} strokeWidth={2} />
+        </Svg>
+      </View>
+      <View aria-hidden style={styles.labels}>
+        <Text allowFontScaling={false} style={[styles.label, styles.unitLabel]}>
+          {unit === 'metric' ? 'cm' : 'in'}
         </Text>
-      ))}
-    </View>
+        {labelledTicks.map(({ label, y }) => (
+          <Text
+            key={label}
+            allowFontScaling={false}
+            style={[styles.label, { left: labelLeft, top: y - LABEL_HEIGHT / 2 }]}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    </>
   );
 });
 
@@ -65,8 +62,17 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     overflow: 'hidden',
-    borderTopRightRadius: SPACING_SCALE.lg,
+    borderTopRightRadius: CORNER_RADIUS.md,
     backgroundColor: FIXED_COLORS.tape,
   },
-  label: { ...TEXT_STYLES.value, position: 'absolute', color: FIXED_COLORS.ink },
+  // Above the markers, so that a line never strikes through a number.
+  labels: { position: 'absolute', inset: 0, zIndex: 1, overflow: 'hidden', pointerEvents: 'none' },
+  label: {
+    ...TEXT_STYLES.value,
+    position: 'absolute',
+    paddingHorizontal: SPACING_SCALE.xs,
+    color: FIXED_COLORS.ink,
+    backgroundColor: FIXED_COLORS.tape,
+  },
+  unitLabel: { top: SPACING_SCALE.sm, left: SPACING_SCALE.xs },
 });

@@ -70,7 +70,7 @@ export function useLevel(mode: LevelMode): LevelTool {
   const indication = useIndication(tracker);
   const sensor = useMotionSensor({
     isEnabled: saveFlow.openDraft === null,
-    onStart: () => tracker.clearSamples(),
+    onInterrupt: () => tracker.clearSamples(),
     onSample: (gravity) => tracker.addSample(gravity),
   });
   const isSupported = useReadingValue(tracker, (reading) => isPoseSupported(mode, reading));

@@ -8,8 +8,8 @@ const SAMPLE_TIMEOUT_MS = 2000;
 
 type Options = {
   isEnabled?: boolean;
-  /** Called before the first sample, and again after every interruption. */
-  onStart?: () => void;
+  /** Called when the samples stop, so that those before the gap can be discarded. */
+  onInterrupt?: () => void;
   onSample: (gravity: Vec3) => void;
 };
 
@@ -19,14 +19,18 @@ export type MotionSensor = {
   restart: () => void;
 };
 
-export function useMotionSensor({ isEnabled = true, onStart, onSample }: Options): MotionSensor {
+export function useMotionSensor({
+  isEnabled = true,
+  onInterrupt,
+  onSample,
+}: Options): MotionSensor {
   const { motion } = useServices();
   const isVisible = useIsScreenVisible();
   const [isAvailable, setIsAvailable] = useState<boolean | null>(null);
   const [isUnresponsive, setIsUnresponsive] = useState(false);
   const [attemptIndex, setAttemptIndex] = useState(0);
   const isRunning = isAvailable === true && isVisible && isEnabled;
-  const handleStart = useEffectEvent(() => onStart?.());
+  const handleInterrupt = useEffectEvent(() => onInterrupt?.());
   const handleSample = useEffectEvent(onSample);
 
   useEffect(() => {
@@ -38,10 +42,7 @@ export function useMotionSensor({ isEnabled = true, onStart, onSample }: Options
     let isReceiving = false;
     let hasRecentSample = false;
     const unsubscribe = motion.subscribeToGravity((gravity) => {
-      if (!isReceiving) {
-        setIsUnresponsive(false);
-        handleStart();
-      }
+      if (!isReceiving) setIsUnresponsive(false);
       isReceiving = true;
       hasRecentSample = true;
       handleSample(gravity);
@@ -50,11 +51,14 @@ export function useMotionSensor({ isEnabled = true, onStart, onSample }: Options
     const watchdog = setInterval(() => {
       isReceiving = hasRecentSample;
       hasRecentSample = false;
-      if (!isReceiving) setIsUnresponsive(true);
+      if (isReceiving) return;
+      setIsUnresponsive(true);
+      handleInterrupt();
     }, SAMPLE_TIMEOUT_MS);
     return () => {
       unsubscribe();
       clearInterval(watchdog);
+      handleInterrupt();
     };
   }, [motion, isRunning, attemptIndex]);
 

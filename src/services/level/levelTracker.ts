@@ -58,7 +58,7 @@ export class LevelTracker {
     this.publishReading({ isImmediate: this.samples.length === 1 });
   }
 
-  /** Call when the sensor restarts, so that old samples are not averaged with new ones. */
+  /** Call when the sensor stops, so that old samples are not averaged with new ones. */
   clearSamples(): void {
     this.samples = [];
     this.pose = undefined;
