@@ -59,13 +59,13 @@ describe('the config after every plugin has run', () => {
   });
 
   test('keeps ARCore optional and gives Viro no cloud key', () => {
-    const metadata = application['meta-data']
-      .map(({ $ }) => $)
-      .filter((entry) => !entry['android:name'].startsWith('expo.'));
+    const metadata = Object.fromEntries(
+      application['meta-data']
+        .map(({ $ }) => [$['android:name'], $['android:value']])
+        .filter(([name]) => !name.startsWith('expo.')),
+    );
 
-    expect(metadata).toEqual([
-      { 'android:name': 'com.google.ar.core', 'android:value': 'optional' },
-    ]);
+    expect(metadata).toEqual({ 'com.google.ar.core': 'optional' });
   });
 
   test("delivers Android's back gesture to BackHandler, which closes sheets", () => {
