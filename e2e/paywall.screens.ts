@@ -56,6 +56,8 @@ test('Paywall through the life of a subscription', async ({ preview }) => {
   await page.evaluate(() => simulator.purchases.state.set('grace'));
   await preview.capture('paywall-grace');
   await page.evaluate(() => simulator.purchases.state.set('expired'));
+  await preview.press('Close');
+  await preview.press('Upgrade to PRO');
   await preview.capture('paywall-expired');
 });
 

@@ -6,7 +6,10 @@ import { PaywallCheckout } from '@/components/pro/PaywallCheckout';
 import { PaywallHeader } from '@/components/pro/PaywallHeader';
 import { PaywallLinks } from '@/components/pro/PaywallLinks';
 import { PlanList } from '@/components/pro/PlanList';
-import { SubscriptionStatusRow } from '@/components/pro/SubscriptionStatusRow';
+import {
+  SubscriptionStatusMessage,
+  SubscriptionStatusRow,
+} from '@/components/pro/SubscriptionStatus';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { RootScreenProps } from '@/config/routes';
 import { describePaywallReason } from '@/domain/entitlement/paywallContent';
@@ -37,12 +40,16 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactEleme
       />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <BenefitList benefits={paywall.benefits} />
-        {subscription.status !== 'none' && (
+        {!subscription.isPro && subscription.status !== 'none' && (
           <RowGroup>
             <SubscriptionStatusRow {...subscription} />
           </RowGroup>
         )}
-        {!subscription.isPro && <PlanList paywall={paywall} />}
+        {subscription.isPro ? (
+          <SubscriptionStatusMessage {...subscription} />
+        ) : (
+          <PlanList paywall={paywall} />
+        )}
         {!isCheckoutPinned && <PaywallCheckout paywall={paywall} />}
         {isCompact && <PaywallLinks actions={paywall} />}
       </ScrollView>

@@ -6,14 +6,21 @@ import type { ProBenefit } from '@/domain/entitlement/paywallContent';
 import { usePalette } from '@/hooks/usePalette';
 import { MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
+// The longest title is last, and needs the wider column on a 320 pt screen.
+const COLUMN_WIDTHS = ['48%', '52%'] as const;
+
 export function BenefitList({ benefits }: { benefits: ProBenefit[] }): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAX_FONT_SCALE.display ? '100%' : '50%';
+  const isSingleColumn = fontScale > MAX_FONT_SCALE.display;
   return (
     <View role="list" aria-label="Included in PRO" style={styles.list}>
-      {benefits.map(({ icon, title }) => (
-        <View key={title} role="listitem" style={[styles.benefit, { width }]}>
+      {benefits.map(({ icon, title }, index) => (
+        <View
+          key={title}
+          role="listitem"
+          style={[styles.benefit, { width: isSingleColumn ? '100%' : COLUMN_WIDTHS[index % 2] }]}
+        >
           <AppIcon name={icon} color={palette.plan} size={18} />
           <ThemedText variant="label" style={styles.title}>
             {title}

@@ -9,7 +9,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { usePaywall } from '@/hooks/usePaywall';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { BillingFailureBanner } from './BillingFailureBanner';
-import { SubscriptionStatusRow } from './SubscriptionStatusRow';
+import { SubscriptionStatusRow } from './SubscriptionStatus';
 
 export function SubscriptionSection(): ReactElement {
   const palette = usePalette();
@@ -25,7 +25,7 @@ export function SubscriptionSection(): ReactElement {
             icon="sparkles"
             tone="plan"
             title="Upgrade to PRO"
-            caption="Every tool, with unlimited saves and exports"
+            caption="More tools and unlimited saves"
             onPress={() => openPaywall({ kind: 'upgrade' })}
           />
         )}

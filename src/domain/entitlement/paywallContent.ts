@@ -28,6 +28,6 @@ export function describePaywallReason(reason: PaywallReason): string {
     case 'exportLimit':
       return `This month’s ${FREE_MONTHLY_EXPORT_LIMIT} free exports are used.`;
     case 'upgrade':
-      return 'Measure, save and export without limits.';
+      return 'Save and export without limits.';
   }
 }

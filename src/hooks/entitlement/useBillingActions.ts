@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useAppDispatch } from '@/hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { selectIsPro } from '@/store/entitlement/entitlementSlice';
 import {
   manageSubscription,
   purchasePlan,
@@ -10,7 +11,7 @@ import {
 } from '@/store/entitlement/purchaseThunks';
 
 export type BillingActions = {
-  /** Why the last action did not succeed. The next action clears it. */
+  /** Why the last action did not succeed. The next action, or a change of access, clears it. */
   failure: BillingFailure | null;
   isRestoring: boolean;
   purchase: (productId: string) => Promise<void>;
@@ -20,11 +21,13 @@ export type BillingActions = {
 
 export function useBillingActions(): BillingActions {
   const dispatch = useAppDispatch();
-  const [failure, setFailure] = useState<BillingFailure | null>(null);
+  const isPro = useAppSelector(selectIsPro);
+  const [outcome, setOutcome] = useState<{ failure: BillingFailure | null; isPro: boolean }>();
+  const failure = outcome?.isPro === isPro ? outcome.failure : null;
 
   async function runThunk(thunk: BillingThunk): Promise<void> {
-    setFailure(null);
-    setFailure(await dispatch(thunk));
+    setOutcome(undefined);
+    setOutcome({ failure: await dispatch(thunk), isPro });
   }
 
   const [purchase] = useExclusiveAction((productId: string) => runThunk(purchasePlan(productId)));

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { SubscriptionState } from '@/domain/entitlement/entitlement';
 import { renderAppWithSubscription } from '@dev/testing/proActions';
 import { buildMeasurements, storeRecords } from '@dev/testing/records';
+import { advanceTime } from '@dev/testing/renderApp';
 import { openTab, pressButton } from '@dev/testing/userActions';
 
 async function openSettings(state: SubscriptionState) {
@@ -39,6 +40,17 @@ describe('Settings', () => {
     await pressButton(app, 'Manage subscription');
 
     expect(screen.getByText('Could not open your subscriptions')).toBeOnTheScreen();
+  });
+
+  test('clears "No subscription to restore" once the user has subscribed', async () => {
+    const app = await openSettings('none');
+    await pressButton(app, 'Restore purchases');
+    expect(screen.getByText('No subscription to restore')).toBeOnTheScreen();
+
+    app.services.purchases.state.set('active');
+    await advanceTime(0);
+
+    expect(screen.queryByText('No subscription to restore')).toBeNull();
   });
 
   test('restores a subscription', async () => {

@@ -1,5 +1,7 @@
+/** The subscription status, as a row or as the main content of a screen. */
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
+import { StateMessage } from '@/components/ui/StateMessage';
 import type { IconName } from '@/config/icons';
 import type { SubscriptionSummary } from '@/domain/entitlement/describeSubscription';
 import type { Tone } from '@/theme/palettes';
@@ -19,4 +21,12 @@ export function SubscriptionStatusRow({
   detail,
 }: SubscriptionSummary): ReactElement {
   return <ListRow {...STATUS_ICONS[status]} title={title} caption={detail} />;
+}
+
+export function SubscriptionStatusMessage({
+  status,
+  title,
+  detail,
+}: SubscriptionSummary): ReactElement {
+  return <StateMessage {...STATUS_ICONS[status]} title={title} message={detail} />;
 }
