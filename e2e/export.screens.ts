@@ -87,6 +87,7 @@ test('Back up and Restore', async ({ preview }) => {
   await pickFileWith(preview, 'Restore backup', backup.subarray(0, 2000));
   await preview.capture('restore-truncated');
   await pickFileWith(preview, 'Choose a file', backup);
+  await preview.expectText('Backup restored');
   await preview.capture('restore-finished');
   await preview.press('Close');
 
@@ -94,5 +95,6 @@ test('Back up and Restore', async ({ preview }) => {
     simulator.fileStore.openWriter = () => new Promise(() => undefined);
   });
   await preview.press('Back up');
+  await preview.expectText('Backing up');
   await preview.capture('backup-running');
 });

@@ -53,14 +53,8 @@ export function describeBackupProblem(problem: TransferProblem): OutcomeText {
 
 export function describeBackup(backup: CreatedBackup): OutcomeText {
   const sizeText = `${formatDecimal(Math.max(0.1, backup.byteCount / 1e6), 1)} MB`;
-  return {
-    title: 'Your backup is ready',
-    message: [
-      formatCount(backup.measurementCount, 'measurement'),
-      formatCount(backup.projectCount, 'project'),
-      sizeText,
-    ].join(' · '),
-  };
+  const countsText = `${formatCount(backup.measurementCount, 'measurement')}, ${formatCount(backup.projectCount, 'project')}`;
+  return { title: 'Your backup is ready', message: `${countsText}\n${sizeText}` };
 }
 
 export function describeRestore(summary: RestoreSummary): OutcomeText {

@@ -6,7 +6,7 @@ import { FREE_MONTHLY_EXPORT_LIMIT } from '@/config/limits';
 export function ExportAllowance({ remainingCount }: { remainingCount: number }): ReactElement {
   return (
     <ThemedText variant="caption" color="textMuted">
-      {`${remainingCount} of ${FREE_MONTHLY_EXPORT_LIMIT} free exports left this month. Images are always free.`}
+      {`${remainingCount} of ${FREE_MONTHLY_EXPORT_LIMIT} free exports left this month. Images are free.`}
     </ThemedText>
   );
 }

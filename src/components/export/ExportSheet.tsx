@@ -6,13 +6,12 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { useExport } from '@/hooks/export/useExport';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { PaletteContext } from '@/hooks/usePalette';
 import { isLimitedExport, type ExportOption } from '@/services/export/exportOption';
 import { selectRemainingExportCount } from '@/store/exportUsageSlice';
-import { LIGHT_PALETTE } from '@/theme/palettes';
-import { CORNER_RADIUS } from '@/theme/tokens';
+import { SPACING_SCALE } from '@/theme/tokens';
 import { ExportAllowance } from './ExportAllowance';
 import { ExportOptionRow } from './ExportOptionRow';
+import { ExportPreview } from './ExportPreview';
 
 type Props = {
   title?: string;
@@ -40,36 +39,35 @@ export function ExportSheet({
 
   return (
     <ModalSheet title={title} onClose={onClose}>
-      {preview !== undefined && (
-        <View style={styles.previewFrame}>
-          <View ref={previewRef} collapsable={false} testID="export-preview" style={styles.preview}>
-            <PaletteContext value={LIGHT_PALETTE}>{preview}</PaletteContext>
-          </View>
-        </View>
-      )}
-      {status.kind === 'failed' && (
-        <StatusBanner
-          tone="danger"
-          message="Could not export"
-          detail="Check that your phone has free storage."
-          action={{ label: 'Retry', onPress: () => void startExport(status.option) }}
-        />
-      )}
+      {preview !== undefined && <ExportPreview viewRef={previewRef}>{preview}</ExportPreview>}
       {remainingCount !== Infinity && options.some(isLimitedExport) && (
         <ExportAllowance remainingCount={remainingCount} />
       )}
       <RowGroup>
         {options.map((option) => {
-          const isRunning = status.kind === 'running' && status.option.title === option.title;
+          const isCurrent = status.kind !== 'idle' && status.option.title === option.title;
+          const isRunning = isCurrent && status.kind === 'running';
+          const startOption = (): void => void startExport(option);
           return (
-            <ExportOptionRow
-              key={option.title}
-              option={option}
-              isBusy={isRunning || (isPreviewLoading && option.fileType === 'png')}
-              fraction={isRunning ? status.fraction : null}
-              isLocked={isLocked(option)}
-              onPress={() => void startExport(option)}
-            />
+            <View key={option.title}>
+              <ExportOptionRow
+                option={option}
+                isBusy={isRunning || (isPreviewLoading && option.fileType === 'png')}
+                fraction={isRunning ? status.fraction : null}
+                isLocked={isLocked(option)}
+                onPress={startOption}
+              />
+              {isCurrent && status.kind === 'failed' && (
+                <View style={styles.failure}>
+                  <StatusBanner
+                    tone="danger"
+                    message="Could not export"
+                    detail="Check your free storage."
+                    action={{ label: 'Retry', onPress: startOption }}
+                  />
+                </View>
+              )}
+            </View>
           );
         })}
       </RowGroup>
@@ -77,8 +75,4 @@ export function ExportSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  // The corners are rounded outside the captured view, so that the image stays rectangular.
-  previewFrame: { borderRadius: CORNER_RADIUS.lg, overflow: 'hidden' },
-  preview: { backgroundColor: LIGHT_PALETTE.card },
-});
+const styles = StyleSheet.create({ failure: { marginBottom: SPACING_SCALE.md } });

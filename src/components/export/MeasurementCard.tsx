@@ -1,5 +1,6 @@
 /** The shared image of one measurement: its picture, if it has one, above its values. */
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { RoomPlanPreview } from '@/components/room/RoomPlanPreview';
 import { formatItemCaption, type ExportItem } from '@/domain/export/exportItem';
@@ -39,7 +40,11 @@ export function MeasurementCard({
       footnote={getRoundingNote(measurement, format)}
       picture={
         screenshotPath === null ? (
-          measurement.roomPlan && <RoomPlanPreview plan={measurement.roomPlan} />
+          measurement.roomPlan && (
+            <View style={styles.plan}>
+              <RoomPlanPreview plan={measurement.roomPlan} />
+            </View>
+          )
         ) : (
           <AnnotatedScreenshot
             screenshotPath={screenshotPath}
@@ -53,3 +58,5 @@ export function MeasurementCard({
     />
   );
 }
+
+const styles = StyleSheet.create({ plan: { padding: SPACING_SCALE.md } });

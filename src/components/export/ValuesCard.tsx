@@ -16,7 +16,7 @@ type Props = {
 };
 
 const MAX_SINGLE_COLUMN_ROW_COUNT = 4;
-const MAX_NARROW_ROW_LENGTH = 20;
+const MAX_NARROW_ROW_LENGTH = 22;
 
 export function ValuesCard({
   title,
@@ -32,8 +32,7 @@ export function ValuesCard({
     rows.every(({ label, value }) => label.length + value.length <= MAX_NARROW_ROW_LENGTH);
   return (
     <View>
-      {picture}
-      <View style={styles.band} />
+      {picture && <View style={styles.picture}>{picture}</View>}
       <View style={styles.body}>
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -95,8 +94,8 @@ export function ValuesCard({
 }
 
 const styles = StyleSheet.create({
-  band: { height: SPACING_SCALE.xs, backgroundColor: FIXED_COLORS.tape },
-  body: { padding: SPACING_SCALE.lg, paddingTop: SPACING_SCALE.md, gap: SPACING_SCALE.sm },
+  picture: { borderBottomWidth: SPACING_SCALE.xs, borderColor: FIXED_COLORS.tape },
+  body: { padding: SPACING_SCALE.lg, gap: SPACING_SCALE.sm },
   header: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING_SCALE.md },
   titles: { flex: 1 },
   brand: { letterSpacing: 1, fontWeight: '800' },

@@ -50,19 +50,20 @@ function buildOverview(items: ExportItem[], format: UnitFormat): string {
 <tbody>${rows.join('')}</tbody></table>`;
 }
 
-function buildValues({ measurement, headline, rows }: ExportItem, format: UnitFormat): string {
+function buildHeadline({ measurement, headline }: ExportItem, format: UnitFormat): string {
+  return `<p class="muted">${escapeMarkup(headline.label)}</p>
+<p class="headline">${escapeMarkup(formatQuantity(headline.quantity, format))}</p>
+<p class="muted">${escapeMarkup(formatHeadlineDetail(headline, format))}</p>
+${measurement.note ? `<p class="note" dir="auto">${escapeMarkup(measurement.note)}</p>` : ''}`;
+}
+
+function buildValueTable({ measurement, rows }: ExportItem, format: UnitFormat): string {
+  if (rows.length === 0) return '';
   const tableRows = rows.map(
     (row) => `<tr><td>${escapeMarkup(row.label)}</td>${buildValueCells(row, format)}</tr>`,
   );
   const roundingNote = getRoundingNote(measurement, format);
-  return `<div class="values">
-<p class="muted">${escapeMarkup(headline.label)}</p>
-<p class="headline">${escapeMarkup(formatQuantity(headline.quantity, format))}</p>
-<p class="muted">${escapeMarkup(formatHeadlineDetail(headline, format))}</p>
-${rows.length > 0 ? `<table>${tableRows.join('')}</table>` : ''}
-${roundingNote ? `<p class="footnote">${roundingNote}</p>` : ''}
-${measurement.note ? `<p class="note" dir="auto">${escapeMarkup(measurement.note)}</p>` : ''}
-</div>`;
+  return `<table>${tableRows.join('')}</table>${roundingNote ? `<p class="footnote">${roundingNote}</p>` : ''}`;
 }
 
 function buildSection(
@@ -75,10 +76,12 @@ function buildSection(
   const plan = roomPlan
     ? `<figure class="plan">${createPlanSvg(roomPlan, format, PLAN_SIZE_PT)}</figure>`
     : '';
-  const picture = imageUri
-    ? `<figure>${buildScreenshotSvg(imageUri, overlay, format)}</figure>`
-    : '';
-  return `<section>${heading}${plan}<div class="columns">${picture}${buildValues(item, format)}</div></section>`;
+  const headline = buildHeadline(item, format);
+  const table = buildValueTable(item, format);
+  const columns = imageUri
+    ? `<figure>${buildScreenshotSvg(imageUri, overlay, format)}</figure><div>${headline}${table}</div>`
+    : `<div>${headline}</div><div>${table}</div>`;
+  return `<section>${heading}${plan}<div class="columns">${columns}</div></section>`;
 }
 
 function buildHeading(item: ExportItem, index: number): string {
@@ -109,8 +112,8 @@ export function buildReportHtml(report: Report, format: UnitFormat): string {
   return `<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8"><title>${escapeMarkup(title)}</title><style>${REPORT_STYLES}</style></head>
 <body><header><p class="brand">Truespan</p><h1>${formatUserText(title)}</h1><p class="muted">${buildSubtitle(report)}</p></header>
+<p class="footnote caution">Measured with a phone. ± is the estimated uncertainty. Check critical dimensions on site before ordering or cutting.</p>
 ${hasOverview ? buildOverview(items, format) : ''}${omittedImageCount > 0 ? omissionNote : ''}
 ${sections.join('\n')}
-<footer>Measured with a phone. ± is the estimated uncertainty. Check critical dimensions on site before ordering or cutting.</footer>
 </body></html>`;
 }

@@ -48,3 +48,11 @@ export function checkLimit(quantityName: string, value: number, limit: number): 
   if (value > limit)
     throw new BackupError('tooLarge', `${quantityName} ${value} exceeds the limit ${limit}`);
 }
+
+const ESCAPING_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
+
+export function checkPathsStayInside(paths: string[]): void {
+  const escapingPath = paths.find((path) => ESCAPING_PATH.test(path));
+  if (escapingPath !== undefined)
+    throw new BackupError('unsafePath', `Path ${escapingPath} is outside the archive`);
+}

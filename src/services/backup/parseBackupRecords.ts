@@ -10,8 +10,7 @@ import {
 } from '@/domain/measurement/textRules';
 import { quantitySchema } from '@/domain/units/quantity';
 import { hasNewerVersion, parseRecord } from '@/services/storage/recordFormat';
-import { FILE_DIRECTORIES } from '@/services/storage/repository';
-import { BackupError } from './backupFormat';
+import { BackupError, checkPathsStayInside } from './backupFormat';
 
 /** Accepts any values around the two file paths, so that an unsafe path is reported as such. */
 const filePathsSchema = v.object({
@@ -36,12 +35,6 @@ function parseEntry<Item extends { id: string }>(
   throw new BackupError(problem, `Entry ${path} is not a valid record`);
 }
 
-/** A measurement that referred to another's file could replace that file, or delete it later. */
-function checkOwnFile(filePath: string | null | undefined, directory: string, id: string): void {
-  if (filePath && filePath.replace(/\.[a-z]+$/, '') !== `${directory}/${id}`)
-    throw new BackupError('unsafePath', `Path ${filePath} does not belong to measurement ${id}`);
-}
-
 /** The schema does not say how many values each type has, and a missing one cannot be shown. */
 function hasCompleteValues(measurement: Measurement): boolean {
   try {
@@ -54,8 +47,7 @@ function hasCompleteValues(measurement: Measurement): boolean {
 
 export function parseMeasurementEntry(path: string, text: string): Measurement {
   const filePaths = parseRecord(filePathsSchema, text);
-  checkOwnFile(filePaths?.screenshotPath, FILE_DIRECTORIES.screenshots, getFileId(path));
-  checkOwnFile(filePaths?.scan?.modelPath, FILE_DIRECTORIES.models, getFileId(path));
+  checkPathsStayInside([filePaths?.screenshotPath ?? '', filePaths?.scan?.modelPath ?? '']);
   return parseEntry(
     measurementSchema,
     path,

@@ -11,6 +11,7 @@ import {
 import { createByteProgress, type TransferOptions } from './byteProgress';
 import { parseMeasurementEntry, parseProjectEntry } from './parseBackupRecords';
 import { readBackupIndex, readEntryText } from './readBackupIndex';
+import { relocateFiles } from './relocateFiles';
 import type { ZipEntry } from './zipDirectory';
 import { readZipEntry, verifyZipEntry } from './zipEntryReader';
 
@@ -52,6 +53,7 @@ export async function readBackup(
 
   const records: LibraryRecords = { projects: [], measurements: [] };
   const fileEntries = new Map<string, ZipEntry>();
+  const archivePaths = new Map<string, string>();
   for (const entry of entries) {
     const readText = async (): Promise<string> => {
       await advanceProgress(entry.byteCount);
@@ -60,7 +62,8 @@ export async function readBackup(
     if (isInDirectory(entry, RECORD_DIRECTORIES.projects)) {
       records.projects.push(parseProjectEntry(entry.path, await readText()));
     } else if (isInDirectory(entry, RECORD_DIRECTORIES.measurements)) {
-      records.measurements.push(parseMeasurementEntry(entry.path, await readText()));
+      const measurement = parseMeasurementEntry(entry.path, await readText());
+      records.measurements.push(relocateFiles(measurement, archivePaths));
     } else {
       await verifyZipEntry(reader, entry, (chunk) => advanceProgress(chunk.length));
       fileEntries.set(entry.path, entry);
@@ -68,7 +71,7 @@ export async function readBackup(
   }
 
   async function restoreFile(relativePath: string): Promise<void> {
-    const entry = fileEntries.get(relativePath);
+    const entry = fileEntries.get(archivePaths.get(relativePath) ?? '');
     if (!entry) return;
     const uri = fileStore.resolveDocumentUri(relativePath);
     // A measurement's files never change, so a shorter one is what an interruption left behind.

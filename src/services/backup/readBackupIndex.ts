@@ -5,6 +5,7 @@ import {
   BACKUP_VERSION,
   BackupError,
   checkLimit,
+  checkPathsStayInside,
   MANIFEST_PATH,
   manifestHeaderSchema,
   manifestSchema,
@@ -13,8 +14,6 @@ import {
 } from './backupFormat';
 import { readZipDirectory, type ZipEntry } from './zipDirectory';
 import { verifyZipEntry } from './zipEntryReader';
-
-const ESCAPING_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 
 export async function readEntryText(
   reader: FileReader,
@@ -29,12 +28,6 @@ export async function readEntryText(
     offset += chunk.length;
   });
   return new TextDecoder().decode(bytes);
-}
-
-function checkPathsStayInside(paths: string[]): void {
-  const escapingPath = paths.find((path) => ESCAPING_PATH.test(path));
-  if (escapingPath !== undefined)
-    throw new BackupError('unsafePath', `Path ${escapingPath} is outside the archive`);
 }
 
 function parseManifestPaths(text: string): string[] {

@@ -13,14 +13,24 @@ export const FILE_DIRECTORIES = {
   drafts: 'drafts',
 } as const;
 
-type FileDirectory = keyof typeof FILE_DIRECTORIES;
+export type FileDirectory = keyof typeof FILE_DIRECTORIES;
+
+/** `<directory>/<id>.<extension of sourcePath>` */
+export function getStoredFilePath(
+  sourcePath: string,
+  directory: FileDirectory,
+  id: string,
+): string {
+  const extension = sourcePath.slice(sourcePath.lastIndexOf('.') + 1).toLowerCase();
+  return `${FILE_DIRECTORIES[directory]}/${id}.${extension}`;
+}
 
 export type Repository = {
   enqueueWrite: EnqueueWrite;
   measurements: RecordCollection<Measurement>;
   projects: RecordCollection<Project>;
   drafts: RecordCollection<MeasurementDraft>;
-  /** Copies `sourceUri` to `<directory>/<id>.<extension>` and resolves with that relative path. */
+  /** Copies `sourceUri` to its `getStoredFilePath` and resolves with that relative path. */
   importFile(sourceUri: string, directory: FileDirectory, id: string): Promise<string>;
   /** Never rejects: a file that is left behind is removed by `deleteOrphanFiles`. */
   deleteFiles(relativePaths: string[]): Promise<void>;
@@ -40,8 +50,7 @@ export function createRepository(keyValueStore: KeyValueStore, fileStore: FileSt
     projects: createRecordCollection(keyValueStore, 'truespan/project/', projectSchema),
     drafts: createRecordCollection(keyValueStore, 'truespan/draft/', draftSchema),
     async importFile(sourceUri, directory, id) {
-      const extension = sourceUri.slice(sourceUri.lastIndexOf('.') + 1).toLowerCase();
-      const relativePath = `${FILE_DIRECTORIES[directory]}/${id}.${extension}`;
+      const relativePath = getStoredFilePath(sourceUri, directory, id);
       await fileStore.copyFile(sourceUri, fileStore.resolveDocumentUri(relativePath));
       return relativePath;
     },

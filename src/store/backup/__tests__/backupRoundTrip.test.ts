@@ -81,6 +81,21 @@ test('a backup that was unpacked and zipped again in a directory restores the sa
   expect(await restoreOnEmptyInstall(rezipped)).toEqual(await restoreOnEmptyInstall(bytes));
 });
 
+test('a record that names another’s screenshot gets a copy of its own', async () => {
+  const source = createTestStorage();
+  const screenshotPath = 'screenshots/desk.jpg';
+  await storeRecords(source, [buildMeasurement({ id: 'other', screenshotPath })]);
+  source.fileStore.files.set(DESK_SCREENSHOT_PATH, strToU8('a longer picture than the local one'));
+  const target = await createSampleStorage();
+
+  await restoreBytes(target, await readBackupBytes(source));
+
+  expect((await readLibrarySnapshot(target)).files).toMatchObject({
+    'screenshots/desk.jpg': strToU8('screenshots/desk.jpg'),
+    'screenshots/other.jpg': strToU8('a longer picture than the local one'),
+  });
+});
+
 test('restoring twice adds nothing the second time', async () => {
   const storage = createTestStorage();
   const bytes = await createSampleBackup();
