@@ -3,10 +3,10 @@ import { ActivityIndicator } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePalette } from '@/hooks/usePalette';
-import type { ExportOption } from '@/services/export/exportOption';
+import type { FileExportOption } from '@/services/export/exportOption';
 
 type Props = {
-  option: ExportOption;
+  option: FileExportOption;
   isBusy: boolean;
   /** Progress from 0 to 1, or null when the option reports none. */
   fraction: number | null;

@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { useExport } from '@/hooks/export/useExport';
 import { useAppSelector } from '@/hooks/storeHooks';
-import { isLimitedExport, type ExportOption } from '@/services/export/exportOption';
+import { isLimitedExport, type FileExportOption } from '@/services/export/exportOption';
 import { selectRemainingExportCount } from '@/store/exportUsageSlice';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { ExportAllowance } from './ExportAllowance';
@@ -17,7 +17,7 @@ type Props = {
   title?: string;
   /** The user's name for what is exported. The file name is derived from it. */
   name: string;
-  options: ExportOption[];
+  options: FileExportOption[];
   /** What `capturePreview` captures. It is drawn on white with the light palette, like paper. */
   preview?: ReactNode;
   /** Holds back image options until the pictures in `preview` have been drawn. */

@@ -7,7 +7,7 @@ import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { usePaywall } from '@/hooks/usePaywall';
 import { useServices } from '@/hooks/useServices';
 import { writeExportFile } from '@/services/export/exportFiles';
-import { isLimitedExport, type ExportOption } from '@/services/export/exportOption';
+import { isLimitedExport, type FileExportOption } from '@/services/export/exportOption';
 import type { SharedFile } from '@/services/exportServices';
 import { exportCounted, selectRemainingExportCount } from '@/store/exportUsageSlice';
 import type { RootState } from '@/store/storeTypes';
@@ -15,13 +15,13 @@ import { useUnmountSignal } from './useUnmountSignal';
 
 type ExportStatus =
   | { kind: 'idle' }
-  | { kind: 'running'; option: ExportOption; fraction: number | null }
-  | { kind: 'failed'; option: ExportOption };
+  | { kind: 'running'; option: FileExportOption; fraction: number | null }
+  | { kind: 'failed'; option: FileExportOption };
 
 type ExportFlow = {
   status: ExportStatus;
-  startExport: (option: ExportOption) => Promise<void>;
-  isLocked: (option: ExportOption) => boolean;
+  startExport: (option: FileExportOption) => Promise<void>;
+  isLocked: (option: FileExportOption) => boolean;
 };
 
 export function useExport(name: string, previewRef: RefObject<View | null>): ExportFlow {
@@ -35,13 +35,13 @@ export function useExport(name: string, previewRef: RefObject<View | null>): Exp
   // A dismissed share sheet cannot be detected, so sharing a file again is not counted again.
   const [filesByTitle, setFilesByTitle] = useState<Partial<Record<string, SharedFile>>>({});
 
-  function isLocked(option: ExportOption): boolean {
+  function isLocked(option: FileExportOption): boolean {
     const needsAllowance = isLimitedExport(option) && !filesByTitle[option.title];
     return needsAllowance && selectRemainingExportCount(store.getState()) === 0;
   }
 
   /** Resolves with null when the sheet was closed in the meantime. */
-  async function generateFile(option: ExportOption): Promise<SharedFile | null> {
+  async function generateFile(option: FileExportOption): Promise<SharedFile | null> {
     const signal = createSignal();
     const content = await option.createContent({
       fileStore,
@@ -59,7 +59,7 @@ export function useExport(name: string, previewRef: RefObject<View | null>): Exp
     return file;
   }
 
-  const [shareOption] = useExclusiveAction(async (option: ExportOption) => {
+  const [shareOption] = useExclusiveAction(async (option: FileExportOption) => {
     setStatus({ kind: 'running', option, fraction: null });
     try {
       const file = filesByTitle[option.title] ?? (await generateFile(option));
@@ -70,7 +70,7 @@ export function useExport(name: string, previewRef: RefObject<View | null>): Exp
     }
   });
 
-  async function startExport(option: ExportOption): Promise<void> {
+  async function startExport(option: FileExportOption): Promise<void> {
     if (isLocked(option)) openPaywall({ kind: 'exportLimit' }, () => void shareOption(option));
     else await shareOption(option);
   }

@@ -88,5 +88,10 @@ export async function readZipDirectory(
   checkLimit('entryCount', entryCount, MAX_ENTRY_COUNT);
   checkLimit('directoryByteCount', directoryByteCount, MAX_INDEX_BYTE_COUNT);
   const directory = await readView(reader, endRecord.getUint32(16, true), directoryByteCount);
-  return parseEntries(directory, entryCount);
+  const entries = parseEntries(directory, entryCount);
+  for (const { path, headerOffset, compressedByteCount } of entries) {
+    if (headerOffset + compressedByteCount > fileByteCount)
+      throw new BackupError('damaged', `Entry ${path} extends past fileByteCount ${fileByteCount}`);
+  }
+  return entries;
 }

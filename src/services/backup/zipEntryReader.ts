@@ -53,7 +53,6 @@ export async function readZipEntry(
   let byteCount = 0;
   for (let offset = startOffset; offset < endOffset; offset += chunkByteCount) {
     const bytes = await reader.read(offset, Math.min(chunkByteCount, endOffset - offset));
-    if (bytes.length === 0) throw createDamageError(entry, 'extends past the end of the file');
     for (const chunk of inflateChunk?.(bytes, offset + chunkByteCount >= endOffset) ?? [bytes]) {
       byteCount += chunk.length;
       if (byteCount > entry.byteCount) throw createDamageError(entry, 'exceeds its declared size');

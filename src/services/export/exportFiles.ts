@@ -25,22 +25,28 @@ export type FileType = keyof typeof MIME_TYPES;
 /** The file at `temporaryUri` is deleted once it has been copied. */
 export type FileContent = string | Uint8Array | { temporaryUri: string };
 
-async function deleteExpiredExports(fileStore: FileStore): Promise<void> {
-  for (const name of await fileStore.listNames(fileStore.resolveCacheUri(EXPORTS_DIRECTORY))) {
-    const createdAtMs = Number.parseInt(name, 10);
-    if (Math.abs(Date.now() - createdAtMs) > RETENTION_MS)
-      await fileStore.deleteDirectory(fileStore.resolveCacheUri(`${EXPORTS_DIRECTORY}/${name}`));
-  }
+/** Never rejects: the next cleanup deletes whatever is left. */
+export async function deleteOldExports(
+  fileStore: FileStore,
+  minAgeMs = RETENTION_MS,
+): Promise<void> {
+  const directoryUri = fileStore.resolveCacheUri(EXPORTS_DIRECTORY);
+  const names = await fileStore.listNames(directoryUri).catch(() => []);
+  await Promise.allSettled(
+    names
+      .filter((name) => Math.abs(Date.now() - Number.parseInt(name, 10)) >= minAgeMs)
+      .map((name) =>
+        fileStore.deleteDirectory(fileStore.resolveCacheUri(`${EXPORTS_DIRECTORY}/${name}`)),
+      ),
+  );
 }
 
-/** Chooses the location of a new export, and deletes those that have expired. */
-export async function allocateExportFile(
+/** Chooses the location of a new export. */
+export function allocateExportFile(
   fileStore: FileStore,
   name: string,
   fileType: FileType,
-): Promise<SharedFile> {
-  // The next export repeats the cleanup, so its failure does not fail this one.
-  await deleteExpiredExports(fileStore).catch(() => undefined);
+): SharedFile {
   const directory = `${EXPORTS_DIRECTORY}/${Date.now()}-${nanoid(8)}`;
   return {
     uri: fileStore.resolveCacheUri(`${directory}/${createExportFileName(name, fileType)}`),
@@ -55,7 +61,8 @@ export async function writeExportFile(
   fileType: FileType,
   content: FileContent,
 ): Promise<SharedFile> {
-  const file = await allocateExportFile(fileStore, name, fileType);
+  await deleteOldExports(fileStore);
+  const file = allocateExportFile(fileStore, name, fileType);
   if (typeof content === 'object' && 'temporaryUri' in content) {
     await fileStore.copyFile(content.temporaryUri, file.uri);
     await fileStore.deleteFile(content.temporaryUri).catch(() => undefined);

@@ -14,7 +14,7 @@ export type ExportContext = Pick<Services, 'fileStore' | 'pdf'> & {
   signal: AbortSignal;
 };
 
-export type ExportOption = {
+export type FileExportOption = {
   fileType: FileType;
   /** Unique within one sheet. */
   title: string;
@@ -24,12 +24,12 @@ export type ExportOption = {
 };
 
 /** Images are free. Every other type counts towards the free monthly limit. */
-export function isLimitedExport({ fileType }: ExportOption): boolean {
+export function isLimitedExport({ fileType }: FileExportOption): boolean {
   return fileType !== 'png';
 }
 
 /** Shares a picture of the sheet's preview. */
-export const PREVIEW_IMAGE_OPTION: ExportOption = {
+export const PREVIEW_IMAGE_OPTION: FileExportOption = {
   fileType: 'png',
   title: 'Image',
   caption: 'The picture above, for a message',

@@ -4,7 +4,7 @@ import { buildMeasurementCsv } from '@/domain/export/measurementCsv';
 import { PAGE_SIZES } from '@/domain/export/pageSizes';
 import { buildReportHtml, type Report } from '@/domain/export/reportHtml';
 import { REPORT_MARGIN_PT } from '@/domain/export/reportStyles';
-import type { ExportContext, ExportOption } from './exportOption';
+import type { ExportContext, FileExportOption } from './exportOption';
 
 // The HTML reaches the printer as one string, with every screenshot embedded in it.
 const MAX_EMBEDDED_BYTE_COUNT = 24 * 1024 * 1024;
@@ -35,7 +35,7 @@ async function readScreenshots(
   return { imageUris, omittedImageCount };
 }
 
-export function createPdfOption(title: string, items: ExportItem[]): ExportOption {
+export function createPdfOption(title: string, items: ExportItem[]): FileExportOption {
   return {
     fileType: 'pdf',
     title: 'PDF summary',
@@ -55,7 +55,7 @@ export function createPdfOption(title: string, items: ExportItem[]): ExportOptio
   };
 }
 
-export function createCsvOption(items: ExportItem[]): ExportOption {
+export function createCsvOption(items: ExportItem[]): FileExportOption {
   return {
     fileType: 'csv',
     title: 'CSV table',

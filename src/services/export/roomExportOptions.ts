@@ -6,11 +6,11 @@ import { createPlanDxf } from '@/domain/room/export/planDxf';
 import { createPlanHtml } from '@/domain/room/export/planHtml';
 import { createPlanSvg } from '@/domain/room/export/planSvg';
 import type { RoomPlan } from '@/domain/room/roomPlan';
-import type { ExportOption } from './exportOption';
+import type { FileExportOption } from './exportOption';
 
 const SVG_SIZE = { width: 800, height: 600 };
 
-export function getRoomExportOptions(plan: RoomPlan, name: string): ExportOption[] {
+export function getRoomExportOptions(plan: RoomPlan, name: string): FileExportOption[] {
   return [
     {
       fileType: 'pdf',

@@ -3,7 +3,7 @@ import { createCooperativeTask } from '@/domain/model/cooperativeTask';
 import { encodeGlb } from '@/domain/model/glb';
 import { encodeObj } from '@/domain/model/obj';
 import { encodeUsdz } from '@/domain/model/usdz';
-import type { ExportOption } from '@/services/export/exportOption';
+import type { FileExportOption } from '@/services/export/exportOption';
 import { hasModel, loadModel, type ModelSource } from './loadModel';
 
 const MODEL_FORMATS = [
@@ -13,7 +13,7 @@ const MODEL_FORMATS = [
 ] as const;
 
 /** Empty when `source` has no 3D model. */
-export function getModelExportOptions(source: ModelSource): ExportOption[] {
+export function getModelExportOptions(source: ModelSource): FileExportOption[] {
   if (!hasModel(source)) return [];
   return MODEL_FORMATS.map(({ encode, ...description }) => ({
     ...description,

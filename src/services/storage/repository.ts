@@ -2,6 +2,7 @@
 import { draftSchema, type MeasurementDraft } from '@/domain/measurement/draft';
 import { measurementSchema, type Measurement } from '@/domain/measurement/measurement';
 import { projectSchema, type Project } from '@/domain/measurement/project';
+import { deleteOldExports } from '@/services/export/exportFiles';
 import type { FileStore } from './fileStore';
 import type { KeyValueStore } from './keyValueStore';
 import { createRecordCollection, type RecordCollection } from './recordCollection';
@@ -34,6 +35,7 @@ export type Repository = {
   importFile(sourceUri: string, directory: FileDirectory, id: string): Promise<string>;
   /** Never rejects: a file that is left behind is removed by `deleteOrphanFiles`. */
   deleteFiles(relativePaths: string[]): Promise<void>;
+  /** Also deletes old exports, which can hold the data of deleted measurements. */
   deleteOrphanFiles(referencedPaths: Set<string>): Promise<void>;
 };
 
@@ -56,6 +58,7 @@ export function createRepository(keyValueStore: KeyValueStore, fileStore: FileSt
     },
     deleteFiles,
     async deleteOrphanFiles(referencedPaths) {
+      await deleteOldExports(fileStore);
       for (const directory of Object.values(FILE_DIRECTORIES)) {
         const names = await fileStore.listNames(fileStore.resolveDocumentUri(directory));
         const paths = names.map((name) => `${directory}/${name}`);

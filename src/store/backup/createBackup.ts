@@ -1,7 +1,7 @@
 import { formatIsoDate } from '@/domain/export/exportDate';
 import type { TransferOptions } from '@/services/backup/byteProgress';
 import { writeBackup } from '@/services/backup/writeBackup';
-import { allocateExportFile } from '@/services/export/exportFiles';
+import { allocateExportFile, deleteOldExports } from '@/services/export/exportFiles';
 import type { SharedFile } from '@/services/exportServices';
 import { selectMeasurements, selectProjects } from '@/store/library/librarySelectors';
 import { runLibraryTask } from '@/store/library/loadLibrary';
@@ -25,8 +25,10 @@ export function createBackup(
     const projects = selectProjects(getState());
     if (measurements.length === 0 && projects.length === 0) return null;
 
+    // An earlier backup can be as large as this one, so it does not wait for its retention period.
+    await deleteOldExports(fileStore, 0);
     const name = `Truespan backup ${formatIsoDate(Date.now())}`;
-    const file = await allocateExportFile(fileStore, name, 'zip');
+    const file = allocateExportFile(fileStore, name, 'zip');
     try {
       await writeBackup(fileStore, file.uri, { projects, measurements }, options);
     } catch (error) {

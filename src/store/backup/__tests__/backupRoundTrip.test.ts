@@ -177,6 +177,16 @@ test('a backup reports the unreadable records that it lacks', async () => {
   expect(backup).toMatchObject({ measurementCount: 9, unreadableCount: 1 });
 });
 
+test('a second backup replaces the first in the cache', async () => {
+  const storage = await createSampleStorage();
+  await readBackupBytes(storage);
+
+  await readBackupBytes(storage);
+
+  const backupPaths = [...storage.fileStore.files.keys()].filter((path) => path.endsWith('.zip'));
+  expect(backupPaths).toHaveLength(1);
+});
+
 test('a cancelled backup leaves no file', async () => {
   const storage = await createSampleStorage();
   const store = await launchStore(storage);
