@@ -94,7 +94,7 @@ function restrictImports(directory, forbiddenPatterns) {
 
 function restrictLayer(layer, layerIndex) {
   const upperLayers = LAYERS.slice(0, layerIndex).map((name) => `@/${name}/*`);
-  const uiLibraries = layer === 'domain' ? ['react', 'react-native*', 'expo*'] : [];
+  const uiLibraries = layer === 'domain' ? ['react', 'react-native*', 'expo', 'expo-*'] : [];
   return restrictImports(layer, [
     ...upperLayers,
     '@/native/*',

@@ -1,6 +1,6 @@
 /** What the simulator needs only in a browser. */
-import { TextInput } from 'react-native';
 import { chooseLocalFile, downloadFile } from './browserFiles';
+import { correctBrowserQuirks } from './browserQuirks';
 import { walkPhone } from './roomView/walking';
 import type { SimulatedServices } from './simulatedServices';
 
@@ -20,8 +20,7 @@ declare global {
 }
 
 export function setUpBrowserPreview(services: SimulatedServices): void {
-  // The bottom sheet's input calls this React Native API, which react-native-web lacks.
-  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  correctBrowserQuirks();
 
   document.addEventListener('keydown', ({ key, target }) => {
     const step = WALK_KEYS[key];

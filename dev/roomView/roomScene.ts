@@ -27,6 +27,8 @@ function triangulateSurface({ boundary, normal }: Surface): Vec3[] {
 }
 
 function getBrightness(vertex: Vec3, normal: Vec3, ceilingM: number): number {
+  // The ceiling faces away from the light, and is lit by the floor.
+  if (normal.y < 0) return 0.9;
   const diffuse = 0.76 + 0.24 * getDotProduct(normal, LIGHT_DIRECTION);
   const floorShadow = normal.y === 0 ? 0.78 + (0.3 * vertex.y) / ceilingM : 1;
   return diffuse * floorShadow;

@@ -66,6 +66,12 @@ function createFigure(): Surface[] {
       { x: [3.69, 3.78], y: [0.84, 1.46], z: [0.3, 0.4] },
       '#B04A35',
     ),
+    ...createDecal('figure-neck', { x: [3.46, 3.54], y: [1.48, 1.5], z: [0.3, 0.44] }, '#C4946E'),
+    ...createDecal(
+      'figure-hair',
+      { x: [3.405, 3.595], y: [1.68, FIGURE_HEIGHT_M], z: [0.24, 0.455] },
+      '#3B2A20',
+    ),
     ...createBoxSurfaces(
       'figure-head',
       { x: [3.41, 3.59], y: [1.5, FIGURE_HEIGHT_M], z },

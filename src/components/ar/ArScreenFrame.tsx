@@ -48,6 +48,7 @@ export function ArScreenFrame({
           <SaveSheet flow={save.flow} />
           <LeaveConfirmation
             hasUnsavedWork={hasPoints || hasUnsavedInput || save.canSave}
+            canKeepDraft={save.canSave}
             onDiscard={save.flow.discard}
           />
         </>

@@ -160,3 +160,12 @@ test('leaves no draft behind after Discard', async () => {
   expect(screen.getByRole('heading', { name: 'Truespan' })).toBeOnTheScreen();
   expect(screen.queryByText('Unsaved measurement')).not.toBeOnTheScreen();
 });
+
+test('offers the measurement on Tools home after Keep for later', async () => {
+  const app = await renderMeasuredDesk();
+  await pressButton(app, 'Back');
+
+  await pressButton(app, 'Keep for later');
+
+  expect(screen.getByText('Tape · 1.00 m')).toBeOnTheScreen();
+});
