@@ -1,4 +1,5 @@
 /** Groups measurements by project, and flattens the groups into the items of the Saved list. */
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { Project } from '@/domain/measurement/project';
 import { getSearchKey } from './searchKey';
@@ -17,6 +18,14 @@ export type SavedListItem = HeaderItem | MeasurementItem;
 
 export type ProjectGroup = { project: Project | null; items: MeasurementItem[] };
 
+// An unchanged measurement keeps its item, so an edit or a deletion computes no other search key.
+const getMeasurementItem = weakMapMemoize((measurement: Measurement): MeasurementItem => ({
+  kind: 'measurement',
+  key: measurement.id,
+  measurement,
+  searchKey: getSearchKey(measurement.name),
+}));
+
 function getNewestCreatedAt({ project, items }: ProjectGroup): number {
   return items.at(0)?.measurement.createdAt ?? project?.createdAt ?? 0;
 }
@@ -32,8 +41,7 @@ export function groupByProject(measurements: Measurement[], projects: Project[])
   const ungrouped: ProjectGroup = { project: null, items: [] };
   for (const measurement of measurements) {
     const group = groupsById.get(measurement.projectId) ?? ungrouped;
-    const searchKey = getSearchKey(measurement.name);
-    group.items.push({ kind: 'measurement', key: measurement.id, measurement, searchKey });
+    group.items.push(getMeasurementItem(measurement));
   }
   if (ungrouped.items.length > 0) groupsById.set(null, ungrouped);
   return [...groupsById.values()].sort((a, b) => getNewestCreatedAt(b) - getNewestCreatedAt(a));

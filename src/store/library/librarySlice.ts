@@ -1,5 +1,5 @@
 /** Saved measurements and projects. Thunks change this only after storage has accepted a write. */
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { Project } from '@/domain/measurement/project';
 
@@ -35,7 +35,8 @@ function storeRecords(
   state: LibraryState,
   { measurements = [], projects = [] }: LibraryRecords,
 ): void {
-  for (const measurement of measurements) state.measurements[measurement.id] = measurement;
+  // A shallow freeze stops Immer from traversing every point of every record.
+  for (const measurement of measurements) state.measurements[measurement.id] = freeze(measurement);
   for (const project of projects) state.projects[project.id] = project;
 }
 
