@@ -15,11 +15,17 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+const GESTURE_HANDLER_SOURCE = '<rootDir>/node_modules/react-native-gesture-handler/src';
+
 const sharedConfig = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@modules/(.*)$': '<rootDir>/modules/$1',
+    // As in Metro, use the sources: the worklets plugin misses gesture callbacks in the CommonJS build.
+    '^react-native-gesture-handler$': `${GESTURE_HANDLER_SOURCE}/index`,
+    '^react-native-gesture-handler/jest-utils$': `${GESTURE_HANDLER_SOURCE}/jestUtils`,
+    '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURE_HANDLER_SOURCE}/components/ReanimatedSwipeable`,
     '^three$': '<rootDir>/node_modules/three/build/three.module.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

@@ -1,12 +1,12 @@
 /** What a user does in the Saved tab. */
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { Project } from '@/domain/measurement/project';
 import { storeRecords } from './records';
-import { advanceTime, createTestServices, renderApp, type RenderedApp } from './renderApp';
+import { createTestServices, renderApp, type RenderedApp } from './renderApp';
 import { openTab, pressButton } from './userActions';
 
 const ROW_WIDTH = 400;
@@ -41,10 +41,11 @@ export async function swipeRowLeft(name: string): Promise<void> {
   fireEvent(within(swipeable).getByText(name), 'layout', {
     nativeEvent: { layout: { width: ROW_WIDTH } },
   });
-  fireGestureHandler(panDetector.props.gesture, [
-    { translationX: 0 },
-    { translationX: -ROW_WIDTH / 2 },
-    { translationX: -ROW_WIDTH },
-  ]);
-  await advanceTime(0);
+  await act(async () =>
+    fireGestureHandler(panDetector.props.gesture, [
+      { translationX: 0 },
+      { translationX: -ROW_WIDTH / 2 },
+      { translationX: -ROW_WIDTH },
+    ]),
+  );
 }

@@ -2,9 +2,16 @@
 import * as v from 'valibot';
 
 // JSON writes NaN and Infinity as null, so they are rejected before a write.
-export const finiteNumberSchema = v.pipe(v.number(), v.finite());
-export const magnitudeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
-export const countSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+// Each is one step rather than a pipe, because these checks dominate the load of a large library.
+export const finiteNumberSchema = v.custom<number>(Number.isFinite, 'Expected a finite number');
+export const magnitudeSchema = v.custom<number>(
+  (value) => typeof value === 'number' && value >= 0 && value < Infinity,
+  'Expected a finite number of 0 or more',
+);
+export const countSchema = v.custom<number>(
+  (value) => typeof value === 'number' && value >= 0 && Number.isInteger(value),
+  'Expected an integer of 0 or more',
+);
 
 const MAX_DATE_MS = 8.64e15;
 export const timestampSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_DATE_MS));

@@ -22,7 +22,9 @@ function LabelledText({ label, text }: { label: string; text: string }): ReactEl
       <ThemedText variant="caption" color="textMuted">
         {label}
       </ThemedText>
-      <ThemedText selectable>{text}</ThemedText>
+      <ThemedText selectable style={styles.text}>
+        {text}
+      </ThemedText>
     </View>
   );
 }
@@ -47,4 +49,8 @@ export function DetailsCard({ measurement }: { measurement: Measurement }): Reac
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingVertical: SPACING_SCALE.md } });
+const styles = StyleSheet.create({
+  field: { paddingVertical: SPACING_SCALE.md },
+  // Keeps right-to-left text beneath its label.
+  text: { textAlign: 'left' },
+});

@@ -17,6 +17,7 @@ import { ZoomableView } from './ZoomableView';
 
 // Leaves the value visible without scrolling.
 const MAX_HEIGHT_FRACTION = 0.42;
+const PLACEHOLDER_HEIGHT = 140;
 const BUTTON_COLORS = { color: FIXED_COLORS.white, backgroundColor: FIXED_COLORS.cameraControl };
 
 type Props = { screenshotPath: string; overlay: ScreenOverlay | null };
@@ -53,11 +54,12 @@ export function ScreenshotCard(screenshot: Props): ReactElement {
   const [status, setStatus] = useState<ScreenshotStatus>('loading');
   const [isFullScreen, setIsFullScreen] = useState(false);
   const width = frame.width - 2 * SPACING_SCALE.lg;
-  const height = Math.min(
+  const isMissing = status === 'missing';
+  const pictureHeight = Math.min(
     getPreferredHeight(screenshot.overlay, width),
     Math.round(frame.height * MAX_HEIGHT_FRACTION),
   );
-  const isMissing = status === 'missing';
+  const height = isMissing ? PLACEHOLDER_HEIGHT : pictureHeight;
 
   return (
     <View style={styles.card}>

@@ -5,9 +5,9 @@ import { StatusBanner } from '@/components/ui/StatusBanner';
 import { formatCount } from '@/domain/export/formatCount';
 import { SPACING_SCALE } from '@/theme/tokens';
 
-type Props = { unreadableCount: number; hasMeasurements: boolean };
+type Props = { unreadableCount: number; showsUsage: boolean };
 
-export function LibraryNotices({ unreadableCount, hasMeasurements }: Props): ReactElement {
+export function LibraryNotices({ unreadableCount, showsUsage }: Props): ReactElement {
   return (
     <View style={styles.notices}>
       {unreadableCount > 0 && (
@@ -16,7 +16,7 @@ export function LibraryNotices({ unreadableCount, hasMeasurements }: Props): Rea
           detail="Nothing was deleted. Update Truespan, or restore a backup in Settings."
         />
       )}
-      {hasMeasurements && <FreeSaveUsage />}
+      {showsUsage && <FreeSaveUsage />}
     </View>
   );
 }

@@ -12,7 +12,6 @@ import type { Measurement } from '@/domain/measurement/measurement';
 import { formatQuantity } from '@/domain/units/quantity';
 import { useUnitFormat } from '@/hooks/storeHooks';
 import { usePalette } from '@/hooks/usePalette';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
 import { MeasurementThumbnail } from './MeasurementThumbnail';
 
@@ -20,10 +19,9 @@ import { MeasurementThumbnail } from './MeasurementThumbnail';
 const MIN_SINGLE_LINE_WIDTH = 350;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-type Props = { measurement: Measurement; onDelete: () => void };
+type Props = { measurement: Measurement; onPress: () => void; onDelete: () => void };
 
-export function MeasurementRow({ measurement, onDelete }: Props): ReactElement {
-  const navigation = useRootNavigation();
+export function MeasurementRow({ measurement, onPress, onDelete }: Props): ReactElement {
   const palette = usePalette();
   const format = useUnitFormat();
   const { width, fontScale } = useWindowDimensions();
@@ -44,7 +42,7 @@ export function MeasurementRow({ measurement, onDelete }: Props): ReactElement {
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
       pressedScale={0.98}
-      onPress={() => navigation.navigate('MeasurementDetail', { measurementId: measurement.id })}
+      onPress={onPress}
       style={[styles.row, { backgroundColor: palette.card }]}
     >
       <MeasurementThumbnail measurement={measurement} />

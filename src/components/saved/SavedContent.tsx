@@ -38,9 +38,12 @@ export function SavedContent({ list, onOpenProjectMenu }: Props): ReactElement {
   }
 
   const notices = (
-    <LibraryNotices unreadableCount={list.unreadableCount} hasMeasurements={hasMeasurements} />
+    <LibraryNotices
+      unreadableCount={list.unreadableCount}
+      showsUsage={hasMeasurements && query === ''}
+    />
   );
-  if (items.length === 0 && !hasMeasurements) {
+  if (items.length === 0) {
     return (
       <>
         {notices}

@@ -10,6 +10,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import type { Measurement } from '@/domain/measurement/measurement';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { usePalette } from '@/hooks/usePalette';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { deleteMeasurement } from '@/store/library/deleteMeasurement';
 import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 import { MeasurementRow } from './MeasurementRow';
@@ -23,6 +24,7 @@ type Props = {
 
 export function SwipeableRow({ measurement, isOpen, onOpenChange }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -31,6 +33,11 @@ export function SwipeableRow({ measurement, isOpen, onOpenChange }: Props): Reac
     const swipeable = swipeableRef.current;
     return () => swipeable?.close();
   }, [isOpen]);
+
+  function openDetail(): void {
+    // The release that ends a swipe is not a tap.
+    if (!isOpen) navigation.navigate('MeasurementDetail', { measurementId: measurement.id });
+  }
 
   function deleteRow(): void {
     // The keyboard would cover Undo.
@@ -65,12 +72,13 @@ export function SwipeableRow({ measurement, isOpen, onOpenChange }: Props): Reac
       ref={swipeableRef}
       overshootFriction={8}
       renderRightActions={renderDeleteButton}
+      onSwipeableOpenStartDrag={() => onOpenChange(true)}
       onSwipeableWillOpen={() => onOpenChange(true)}
       onSwipeableWillClose={() => onOpenChange(false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
     >
-      <MeasurementRow measurement={measurement} onDelete={deleteRow} />
+      <MeasurementRow measurement={measurement} onPress={openDetail} onDelete={deleteRow} />
     </ReanimatedSwipeable>
   );
 }

@@ -1,5 +1,5 @@
 /** State of the Saved list. The library is loaded on the first visit. */
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { listSavedItems, type SavedListItem } from '@/domain/library/savedList';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { selectProjectGroups } from '@/store/library/librarySelectors';
@@ -22,10 +22,7 @@ export function useSavedList(): SavedList {
   const groups = useAppSelector(selectProjectGroups);
   const [query, setQuery] = useState('');
   const hasMeasurements = groups.some((group) => group.items.length > 0);
-
-  // The field shows each keystroke before the rows are rendered for it.
-  const deferredQuery = useDeferredValue(query);
-  const items = useMemo(() => listSavedItems(groups, deferredQuery), [groups, deferredQuery]);
+  const items = useMemo(() => listSavedItems(groups, query), [groups, query]);
 
   useEffect(() => void dispatch(loadLibrary()), [dispatch]);
 
