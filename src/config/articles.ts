@@ -23,7 +23,7 @@ type Article = {
 
 const MEASURING_TIPS: Article = {
   title: 'Measuring tips',
-  headline: 'Get a number you can trust',
+  headline: 'Measure with confidence',
   summary: 'The camera measures best in good light, from close by, with a steady hand.',
   tone: 'accent',
   sections: [
@@ -35,7 +35,7 @@ const MEASURING_TIPS: Article = {
     {
       icon: 'swap-horizontal-outline',
       heading: 'Move before you measure',
-      text: 'Sweep the phone slowly from side to side until “Move device slowly” disappears. That is how it learns how far away things are.',
+      text: 'Sweep the phone slowly from side to side until “Move device slowly” disappears. That is how it learns distances.',
     },
     {
       icon: 'walk-outline',

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { ProjectMenu } from '@/components/saved/ProjectMenu';
 import { ProjectNameSheet } from '@/components/saved/ProjectNameSheet';
 import { SavedContent } from '@/components/saved/SavedContent';
@@ -16,6 +17,17 @@ export function SavedListScreen(): ReactElement {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const closeSheet = (): void => setSheet(null);
 
+  const openProjectMenu = useCallback((project: Project | null) => {
+    Keyboard.dismiss();
+    setSheet({ kind: 'projectMenu', project });
+  }, []);
+
+  function openNewProjectSheet(): void {
+    // A search would hide the new, empty project.
+    list.changeQuery('');
+    setSheet({ kind: 'newProject' });
+  }
+
   return (
     <TabScreenLayout
       title="Saved"
@@ -24,11 +36,7 @@ export function SavedListScreen(): ReactElement {
           <IconButton
             icon="tool:folder-plus-outline"
             label="New project"
-            onPress={() => {
-              // A search would hide the new, empty project.
-              list.changeQuery('');
-              setSheet({ kind: 'newProject' });
-            }}
+            onPress={openNewProjectSheet}
           />
         )
       }
@@ -36,10 +44,7 @@ export function SavedListScreen(): ReactElement {
       {(list.hasMeasurements || list.query !== '') && (
         <SearchField query={list.query} onChange={list.changeQuery} />
       )}
-      <SavedContent
-        list={list}
-        onOpenProjectMenu={(project) => setSheet({ kind: 'projectMenu', project })}
-      />
+      <SavedContent list={list} onOpenProjectMenu={openProjectMenu} />
       <UndoBar />
       {sheet?.kind === 'newProject' && <ProjectNameSheet onClose={closeSheet} />}
       {sheet?.kind === 'projectMenu' && (

@@ -1,6 +1,7 @@
 /** The plan or the screenshot of a measurement, with links to its plan editor and 3D viewer. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { RoomPlanPreview } from '@/components/room/RoomPlanPreview';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
@@ -10,9 +11,13 @@ import { hasModel } from '@/services/scan/loadModel';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { ScreenshotCard } from './ScreenshotCard';
 
+// Leaves the floor area visible without scrolling.
+const PLAN_HEIGHT_FRACTION = 0.33;
+
 export function MeasurementPicture({ measurement }: { measurement: Measurement }): ReactElement {
   const navigation = useRootNavigation();
   const { id: measurementId, roomPlan, screenshotPath, overlay } = measurement;
+  const planHeight = Math.round(useSafeAreaFrame().height * PLAN_HEIGHT_FRACTION);
   const canViewModel = hasModel(measurement);
   return (
     <>
@@ -21,7 +26,7 @@ export function MeasurementPicture({ measurement }: { measurement: Measurement }
       )}
       {roomPlan && (
         <SurfaceCard style={styles.planCard}>
-          <RoomPlanPreview plan={roomPlan} />
+          <RoomPlanPreview plan={roomPlan} height={planHeight} />
         </SurfaceCard>
       )}
       {(roomPlan !== null || canViewModel) && (

@@ -9,7 +9,7 @@ import type { ScreenSize } from '@/domain/overlay/screenOverlay';
 import { MOTION } from '@/theme/tokens';
 
 // Shorter than a scroll view's threshold, so that a zoomed picture receives the drag first.
-const PAN_THRESHOLD = 4;
+const PAN_THRESHOLD = 6;
 
 type Props = { size: ScreenSize; label: string; children: ReactNode };
 

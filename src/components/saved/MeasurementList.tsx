@@ -1,9 +1,10 @@
 /** The virtualized list of project headers and measurement rows. */
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SavedListItem } from '@/domain/library/savedList';
 import { NO_PROJECT_NAME, type Project } from '@/domain/measurement/project';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { ProjectHeader } from './ProjectHeader';
 import { SwipeableRow } from './SwipeableRow';
 
@@ -27,29 +28,33 @@ export function MeasurementList({
 }: Props): ReactElement {
   const listRef = useRef<FlashListRef<SavedListItem>>(null);
   const [openRowKey, setOpenRowKey] = useState<string | null>(null);
+  const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query]);
 
-  function changeOpenRow(key: string, isOpen: boolean): void {
-    if (isOpen) setOpenRowKey(key);
-    else setOpenRowKey((currentKey) => (currentKey === key ? null : currentKey));
-  }
+  // "Today" becomes "Yesterday" while the app is in the background.
+  useForegroundEffect(() => setNowMs(Date.now()));
 
-  function renderItem({ item }: ListRenderItemInfo<SavedListItem>): ReactElement {
-    return item.kind === 'header' ? (
-      <ProjectHeader
-        name={item.project?.name ?? NO_PROJECT_NAME}
-        rowCount={item.rowCount}
-        onOpenMenu={() => onOpenProjectMenu(item.project)}
-      />
-    ) : (
-      <SwipeableRow
-        measurement={item.measurement}
-        isOpen={item.key === openRowKey}
-        onOpenChange={(isOpen) => changeOpenRow(item.key, isOpen)}
-      />
-    );
-  }
+  // While this function is unchanged, a keystroke renders only the rows that it adds.
+  const renderItem = useCallback(
+    ({ item }: ListRenderItemInfo<SavedListItem>): ReactElement =>
+      item.kind === 'header' ? (
+        <ProjectHeader
+          name={item.project?.name ?? NO_PROJECT_NAME}
+          rowCount={item.rowCount}
+          onOpenMenu={() => onOpenProjectMenu(item.project)}
+        />
+      ) : (
+        <SwipeableRow
+          measurement={item.measurement}
+          nowMs={nowMs}
+          isOpen={item.key === openRowKey}
+          onOpen={() => setOpenRowKey(item.key)}
+          onClose={() => setOpenRowKey((key) => (key === item.key ? null : key))}
+        />
+      ),
+    [nowMs, openRowKey, onOpenProjectMenu],
+  );
 
   return (
     <FlashList

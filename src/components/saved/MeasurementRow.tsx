@@ -19,16 +19,16 @@ import { MeasurementThumbnail } from './MeasurementThumbnail';
 const MIN_SINGLE_LINE_WIDTH = 350;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-type Props = { measurement: Measurement; onPress: () => void; onDelete: () => void };
+type Props = { measurement: Measurement; nowMs: number; onPress: () => void; onDelete: () => void };
 
-export function MeasurementRow({ measurement, onPress, onDelete }: Props): ReactElement {
+export function MeasurementRow({ measurement, nowMs, onPress, onDelete }: Props): ReactElement {
   const palette = usePalette();
   const format = useUnitFormat();
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
 
   const toolTitle = TOOL_CATALOGUE[getMeasurementToolId(measurement)].title;
-  const dayText = formatDay(measurement.createdAt);
+  const dayText = formatDay(measurement.createdAt, nowMs);
   const valueText = formatQuantity(describeMeasurement(measurement).headline.quantity, format);
   const value = (
     <ThemedText variant="value" color="accent">

@@ -17,13 +17,15 @@ export function ProjectHeader({ name, rowCount, onOpenMenu }: Props): ReactEleme
           <ThemedText role="heading" variant="heading" numberOfLines={2} style={styles.name}>
             {name}
           </ThemedText>
-          <ThemedText
-            aria-label={formatCount(rowCount, 'measurement')}
-            variant="label"
-            color="textMuted"
-          >
-            {rowCount}
-          </ThemedText>
+          {rowCount > 0 && (
+            <ThemedText
+              aria-label={formatCount(rowCount, 'measurement')}
+              variant="label"
+              color="textMuted"
+            >
+              {rowCount}
+            </ThemedText>
+          )}
         </View>
         <IconButton
           icon="ellipsis-horizontal"

@@ -17,12 +17,14 @@ import { MeasurementRow } from './MeasurementRow';
 
 type Props = {
   measurement: Measurement;
+  nowMs: number;
   /** The list holds this state, because it reuses rows and keeps only one of them open. */
   isOpen: boolean;
-  onOpenChange: (isOpen: boolean) => void;
+  onOpen: () => void;
+  onClose: () => void;
 };
 
-export function SwipeableRow({ measurement, isOpen, onOpenChange }: Props): ReactElement {
+export function SwipeableRow({ measurement, nowMs, isOpen, onOpen, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const palette = usePalette();
@@ -36,13 +38,15 @@ export function SwipeableRow({ measurement, isOpen, onOpenChange }: Props): Reac
 
   function openDetail(): void {
     // The release that ends a swipe is not a tap.
-    if (!isOpen) navigation.navigate('MeasurementDetail', { measurementId: measurement.id });
+    if (isOpen) return;
+    Keyboard.dismiss();
+    navigation.navigate('MeasurementDetail', { measurementId: measurement.id });
   }
 
   function deleteRow(): void {
     // The keyboard would cover Undo.
     Keyboard.dismiss();
-    onOpenChange(false);
+    onClose();
     void dispatch(deleteMeasurement(measurement.id));
   }
 
@@ -72,13 +76,18 @@ export function SwipeableRow({ measurement, isOpen, onOpenChange }: Props): Reac
       ref={swipeableRef}
       overshootFriction={8}
       renderRightActions={renderDeleteButton}
-      onSwipeableOpenStartDrag={() => onOpenChange(true)}
-      onSwipeableWillOpen={() => onOpenChange(true)}
-      onSwipeableWillClose={() => onOpenChange(false)}
+      onSwipeableOpenStartDrag={onOpen}
+      onSwipeableWillOpen={onOpen}
+      onSwipeableWillClose={onClose}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
     >
-      <MeasurementRow measurement={measurement} onPress={openDetail} onDelete={deleteRow} />
+      <MeasurementRow
+        measurement={measurement}
+        nowMs={nowMs}
+        onPress={openDetail}
+        onDelete={deleteRow}
+      />
     </ReanimatedSwipeable>
   );
 }

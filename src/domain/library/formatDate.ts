@@ -14,7 +14,7 @@ const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: '
 const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
 
 /** "Today", "Yesterday", or the date, with its year only when that differs from the year of `nowMs`. */
-export function formatDay(timeMs: number, nowMs: number = Date.now()): string {
+export function formatDay(timeMs: number, nowMs: number): string {
   const date = new Date(timeMs);
   const today = new Date(nowMs);
   const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
@@ -26,5 +26,5 @@ export function formatDay(timeMs: number, nowMs: number = Date.now()): string {
 }
 
 export function formatDayAndTime(timeMs: number): string {
-  return `${formatDay(timeMs)}, ${formatTime(timeMs)}`;
+  return `${formatDay(timeMs, Date.now())}, ${formatTime(timeMs)}`;
 }

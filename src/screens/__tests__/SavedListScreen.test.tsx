@@ -6,7 +6,13 @@ import {
   readStoredMeasurements,
   storeRecords,
 } from '@dev/testing/records';
-import { advanceTime, createTestServices, renderApp, restartApp } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  changeAppState,
+  createTestServices,
+  renderApp,
+  restartApp,
+} from '@dev/testing/renderApp';
 import { getRowLabel, renderSavedTab } from '@dev/testing/savedActions';
 import { openTab, pressButton } from '@dev/testing/userActions';
 
@@ -70,6 +76,17 @@ describe('states', () => {
     expect(screen.getByText('Item 300')).toBeOnTheScreen();
     expect(screen.getAllByText(/^Item \d+$/).length).toBeLessThan(40);
   });
+});
+
+test('the date of a row is current after a night in the background', async () => {
+  await renderSavedTab([buildMeasurement({ createdAt: Date.now() })]);
+  const tomorrow = new Date();
+  tomorrow.setDate(tomorrow.getDate() + 1);
+  jest.setSystemTime(tomorrow);
+
+  await changeAppState('active');
+
+  expect(screen.getByText('Tape · Yesterday')).toBeOnTheScreen();
 });
 
 describe('search', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { groupByProject, listSavedItems } from '@/domain/library/savedList';
 import { buildMeasurement, buildProject } from '@dev/testing/records';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applyDoubleTap, applyPan, applyPinch, INITIAL_ZOOM } from '@/domain/library/zoom';
 
 const SIZE = { width: 400, height: 300 };
