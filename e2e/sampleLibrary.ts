@@ -5,10 +5,8 @@ import {
   type MeasurementValues,
 } from '@/domain/measurement/measurement';
 import { createRoomPlan, createRoomValues } from '@/domain/room/createRoom';
-import { createFakeFileStore } from '@dev/storage/fakeFileStore';
-import { createFakeKeyValueStore } from '@dev/storage/fakeKeyValueStore';
-import { createStorageFaults } from '@dev/storage/storageFaults';
 import { buildMeasurement, buildProject, storeRecords } from '@dev/testing/records';
+import { createTestStorage } from '@dev/testing/storageHarness';
 import type { Preview } from './preview';
 
 const MS_PER_HOUR = 3_600_000;
@@ -108,12 +106,10 @@ export async function storeSampleLibrary(
   { page }: Preview,
   measurements = buildSamples(),
 ): Promise<void> {
-  const faults = createStorageFaults();
-  const keyValueStore = createFakeKeyValueStore(faults);
-  const fileStore = createFakeFileStore(faults);
-  await storeRecords({ keyValueStore, fileStore }, measurements, PROJECTS);
+  const storage = createTestStorage();
+  await storeRecords(storage, measurements, PROJECTS);
   await page.evaluate(
     (entries) => entries.forEach(([key, text]) => simulator.keyValueStore.entries.set(key, text)),
-    [...keyValueStore.entries],
+    [...storage.keyValueStore.entries],
   );
 }

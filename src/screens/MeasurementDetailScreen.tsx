@@ -12,7 +12,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { RootScreenProps } from '@/config/routes';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
-import { deleteMeasurement } from '@/store/library/deleteMeasurement';
+import { scheduleMeasurementDeletion } from '@/store/library/measurementDeletion';
 import { selectMeasurement } from '@/store/library/librarySelectors';
 
 export function MeasurementDetailScreen({
@@ -27,7 +27,7 @@ export function MeasurementDetailScreen({
   const returnToList = (): void => navigation.popTo('Tabs', { screen: 'Saved' });
 
   function deleteAndReturn(): void {
-    void dispatch(deleteMeasurement(measurementId));
+    void dispatch(scheduleMeasurementDeletion(measurementId));
     returnToList();
   }
 

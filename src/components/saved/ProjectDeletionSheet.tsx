@@ -5,7 +5,7 @@ import { formatCount } from '@/domain/export/formatCount';
 import { NO_PROJECT_NAME, type Project } from '@/domain/measurement/project';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { deleteProject, type ProjectDeletionMode } from '@/store/library/deleteProject';
+import { removeProject, type ProjectDeletionMode } from '@/store/library/removeProject';
 import { toastShown } from '@/store/toastSlice';
 
 type Action = ComponentProps<typeof ActionButton>;
@@ -18,7 +18,7 @@ export function ProjectDeletionSheet({ project, measurementCount, onClose }: Pro
   const [confirmDeletion, isDeleting] = useExclusiveAction(async (mode: ProjectDeletionMode) => {
     setSelectedMode(mode);
     try {
-      await dispatch(deleteProject(project.id, mode));
+      await dispatch(removeProject(project.id, mode));
       dispatch(toastShown({ message: 'Project deleted' }));
       onClose();
     } catch {

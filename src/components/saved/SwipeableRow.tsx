@@ -11,7 +11,7 @@ import type { Measurement } from '@/domain/measurement/measurement';
 import { useAppDispatch } from '@/hooks/storeHooks';
 import { usePalette } from '@/hooks/usePalette';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { deleteMeasurement } from '@/store/library/deleteMeasurement';
+import { scheduleMeasurementDeletion } from '@/store/library/measurementDeletion';
 import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 import { MeasurementRow } from './MeasurementRow';
 
@@ -47,7 +47,7 @@ export function SwipeableRow({ measurement, nowMs, isOpen, onOpen, onClose }: Pr
     // The keyboard would cover Undo.
     Keyboard.dismiss();
     onClose();
-    void dispatch(deleteMeasurement(measurement.id));
+    void dispatch(scheduleMeasurementDeletion(measurement.id));
   }
 
   function renderDeleteButton(): ReactElement {

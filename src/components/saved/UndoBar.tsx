@@ -8,7 +8,7 @@ import type { Measurement } from '@/domain/measurement/measurement';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
-import { undoDeletion } from '@/store/library/deleteMeasurement';
+import { undoDeletion } from '@/store/library/measurementDeletion';
 import { selectUndoableMeasurements } from '@/store/library/librarySelectors';
 import { FIXED_COLORS } from '@/theme/palettes';
 import { BOX_SHADOWS, CORNER_RADIUS, MOTION, SPACING_SCALE } from '@/theme/tokens';

@@ -4,8 +4,8 @@ import { restoreBackup } from '@/store/backup/restoreBackup';
 import type { AppStore } from '@/store/createAppStore';
 import { attachScreenshot, storeModelDraft, updateDraft } from '@/store/drafts/draftThunks';
 import { saveDraft } from '@/store/drafts/saveDraft';
-import { deleteMeasurement } from '@/store/library/deleteMeasurement';
-import { deleteProject } from '@/store/library/deleteProject';
+import { scheduleMeasurementDeletion } from '@/store/library/measurementDeletion';
+import { removeProject } from '@/store/library/removeProject';
 import { loadLibrary } from '@/store/library/loadLibrary';
 import { updateMeasurement } from '@/store/library/updateMeasurement';
 import { readBackupBytes, stageBackupFile } from '@dev/testing/backupFiles';
@@ -70,16 +70,19 @@ const ACTIONS: Record<string, Action> = {
   delete: {
     async run(store) {
       await store.dispatch(loadLibrary());
-      await Promise.all([store.dispatch(deleteMeasurement('desk')), jest.runAllTimersAsync()]);
+      await Promise.all([
+        store.dispatch(scheduleMeasurementDeletion('desk')),
+        jest.runAllTimersAsync(),
+      ]);
       const { library } = store.getState();
       return library.status === 'ready' && !library.measurements.desk;
     },
   },
   'project deletion that moves measurements': {
-    run: (store) => hasResolved(store.dispatch(deleteProject('flat', 'moveMeasurements'))),
+    run: (store) => hasResolved(store.dispatch(removeProject('flat', 'moveMeasurements'))),
   },
   'project deletion that deletes measurements': {
-    run: (store) => hasResolved(store.dispatch(deleteProject('flat', 'deleteMeasurements'))),
+    run: (store) => hasResolved(store.dispatch(removeProject('flat', 'deleteMeasurements'))),
   },
   restore: {
     prepare: prepareBackup,

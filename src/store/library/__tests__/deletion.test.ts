@@ -1,5 +1,5 @@
-import { deleteMeasurement, undoDeletion } from '@/store/library/deleteMeasurement';
-import { deleteProject } from '@/store/library/deleteProject';
+import { scheduleMeasurementDeletion, undoDeletion } from '@/store/library/measurementDeletion';
+import { removeProject } from '@/store/library/removeProject';
 import {
   selectMeasurements,
   selectProjects,
@@ -7,13 +7,13 @@ import {
   selectUndoableMeasurements,
 } from '@/store/library/librarySelectors';
 import { loadLibrary, runLibraryTask } from '@/store/library/loadLibrary';
-import { createFakeStorage, createStoreWithStorage } from '@dev/storage/fakeStorage';
 import {
   buildMeasurement,
   buildProject,
   readStoredMeasurements,
   storeRecords,
 } from '@dev/testing/records';
+import { createTestStorage, launchStore } from '@dev/testing/storageHarness';
 
 const SCREENSHOT_KEY = 'documents/screenshots/desk.jpg';
 
@@ -22,7 +22,7 @@ let store;
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  storage = createFakeStorage();
+  storage = createTestStorage();
   storage.fileStore.files.set(SCREENSHOT_KEY, Uint8Array.of(1));
   const measurements = [
     buildMeasurement({ id: 'desk', projectId: 'flat', screenshotPath: 'screenshots/desk.jpg' }),
@@ -30,7 +30,7 @@ beforeEach(async () => {
     buildMeasurement({ id: 'fence', name: 'Fence' }),
   ];
   await storeRecords(storage, measurements, [buildProject({ id: 'flat' })]);
-  store = createStoreWithStorage(storage);
+  store = await launchStore(storage);
   await store.dispatch(loadLibrary());
 });
 
@@ -48,9 +48,9 @@ function failOperation(failingName) {
   });
 }
 
-describe('deleteMeasurement', () => {
+describe('scheduleMeasurementDeletion', () => {
   test('hides the measurement but keeps it stored for 5 s', async () => {
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
     await jest.advanceTimersByTimeAsync(4999);
 
     expect(getListedIds()).toEqual(['sofa', 'fence']);
@@ -58,7 +58,7 @@ describe('deleteMeasurement', () => {
   });
 
   test('removes the record and its screenshot after 5 s', async () => {
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(await getStoredIds()).toEqual(['sofa', 'fence']);
@@ -66,34 +66,34 @@ describe('deleteMeasurement', () => {
   });
 
   test('gives each deletion its own window', async () => {
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
     await jest.advanceTimersByTimeAsync(3000);
-    store.dispatch(deleteMeasurement('sofa'));
+    store.dispatch(scheduleMeasurementDeletion('sofa'));
     await jest.advanceTimersByTimeAsync(3000);
 
     expect(selectUndoableMeasurements(store.getState()).map(({ id }) => id)).toEqual(['sofa']);
   });
 
   test('starts a new window when a measurement is deleted again after Undo', async () => {
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
     await jest.advanceTimersByTimeAsync(3000);
     store.dispatch(undoDeletion('desk'));
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
     await jest.advanceTimersByTimeAsync(4999);
 
     expect(await getStoredIds()).toContain('desk');
   });
 
   test('counts a repeated request once', () => {
-    store.dispatch(deleteMeasurement('desk'));
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
 
     expect(selectSavedCount(store.getState())).toBe(2);
   });
 
   test('withdraws Undo when the window expires, even while the write queue is busy', async () => {
     store.dispatch(runLibraryTask(() => new Promise(() => undefined)));
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
     await jest.advanceTimersByTimeAsync(5000);
 
     store.dispatch(undoDeletion('desk'));
@@ -105,7 +105,7 @@ describe('deleteMeasurement', () => {
   test('restores the measurement with its screenshot when the removal fails', async () => {
     failOperation('removeItem truespan/measurement/desk');
 
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(getListedIds()).toContain('desk');
@@ -114,9 +114,9 @@ describe('deleteMeasurement', () => {
   });
 });
 
-describe('deleteProject', () => {
+describe('removeProject', () => {
   test('moves the measurements to No project', async () => {
-    await store.dispatch(deleteProject('flat', 'moveMeasurements'));
+    await store.dispatch(removeProject('flat', 'moveMeasurements'));
 
     const stored = await readStoredMeasurements(storage);
     expect(stored.map(({ projectId }) => projectId)).toEqual([null, null, null]);
@@ -124,15 +124,15 @@ describe('deleteProject', () => {
   });
 
   test('deletes only the measurements of the project, with their files', async () => {
-    await store.dispatch(deleteProject('flat', 'deleteMeasurements'));
+    await store.dispatch(removeProject('flat', 'deleteMeasurements'));
 
     expect(await getStoredIds()).toEqual(['fence']);
     expect(storage.fileStore.files.size).toBe(0);
   });
 
   test('moves a pending deletion, so Undo restores it without a project', async () => {
-    store.dispatch(deleteMeasurement('desk'));
-    await store.dispatch(deleteProject('flat', 'moveMeasurements'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
+    await store.dispatch(removeProject('flat', 'moveMeasurements'));
 
     store.dispatch(undoDeletion('desk'));
 
@@ -140,9 +140,9 @@ describe('deleteProject', () => {
   });
 
   test('removes a pending deletion together with its Undo', async () => {
-    store.dispatch(deleteMeasurement('desk'));
+    store.dispatch(scheduleMeasurementDeletion('desk'));
 
-    await store.dispatch(deleteProject('flat', 'deleteMeasurements'));
+    await store.dispatch(removeProject('flat', 'deleteMeasurements'));
 
     expect(selectUndoableMeasurements(store.getState())).toEqual([]);
     expect(selectSavedCount(store.getState())).toBe(1);
@@ -151,7 +151,7 @@ describe('deleteProject', () => {
   test('keeps the project and lists what remains when a removal fails', async () => {
     failOperation('removeItem truespan/measurement/sofa');
 
-    await expect(store.dispatch(deleteProject('flat', 'deleteMeasurements'))).rejects.toThrow();
+    await expect(store.dispatch(removeProject('flat', 'deleteMeasurements'))).rejects.toThrow();
 
     expect(getListedIds()).toEqual(['sofa', 'fence']);
     expect(selectProjects(store.getState())).toHaveLength(1);

@@ -45,7 +45,7 @@ function commitDeletion(measurementId: string): AppThunk {
  * Hides the measurement now, and removes it when its Undo window expires. Resolves after that and
  * never rejects: a failed removal shows the measurement again, with a message.
  */
-export function deleteMeasurement(measurementId: string): AppThunk {
+export function scheduleMeasurementDeletion(measurementId: string): AppThunk {
   return async (dispatch, getState) => {
     const measurement = selectMeasurement(getState(), measurementId);
     if (!measurement || selectPendingDeletion(getState(), measurementId)) return;

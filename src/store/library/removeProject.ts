@@ -1,7 +1,7 @@
 /** Project deletion. The project goes last, so an interrupted deletion can be repeated. */
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { AppThunk } from '@/store/storeTypes';
-import { removeMeasurements } from './deleteMeasurement';
+import { removeMeasurements } from './measurementDeletion';
 import { getNextUpdatedAt } from './getNextUpdatedAt';
 import { projectRemoved, recordsWritten } from './librarySlice';
 import { runLibraryTask } from './loadLibrary';
@@ -24,7 +24,7 @@ function moveToNoProject(measurements: Measurement[]): AppThunk {
 }
 
 /** Also moves or removes the project's pending deletions. Rejects when a write fails. */
-export function deleteProject(projectId: string, mode: ProjectDeletionMode): AppThunk {
+export function removeProject(projectId: string, mode: ProjectDeletionMode): AppThunk {
   return runLibraryTask(async (dispatch, getState, { repository }) => {
     const measurements = Object.values(getState().library.measurements).filter(
       (measurement) => measurement.projectId === projectId,
