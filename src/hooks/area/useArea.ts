@@ -26,6 +26,7 @@ import type { SnappedAim } from '@/hooks/ar/useSnappedAim';
 import { useServices } from '@/hooks/useServices';
 import { NO_WALL_MESSAGE, useWallSetup, type WallSetup } from '@/hooks/wall/useWallSetup';
 import { MIN_TOUCH_SIZE } from '@/theme/tokens';
+import { createPreviewResolver } from './previewResolver';
 import { useCornerAim } from './useCornerAim';
 
 export type AreaTool = {
@@ -86,15 +87,7 @@ export function useArea(): AreaTool {
     isAiming: !isClosed && wallSetup.step === null,
   });
   const sideLengthsMm = values?.valuesMm ?? getSegmentLengthsMm(planarCorners);
-
-  function getPreview(frame: ArFrame): MeasurementValues | null {
-    const target = aim.getTarget(frame);
-    const last = corners.at(-1);
-    // The next corner's error is not known before the press, so the last one's stands in for it.
-    const extendedValues =
-      last && target && createAreaValues([...corners, { ...last, ...target }], hasLidar);
-    return extendedValues ?? createAreaValues(corners, hasLidar);
-  }
+  const getPreview = createPreviewResolver(corners, aim, hasLidar);
 
   function buildScene(frame: ArFrame): OverlayScene {
     if (isClosed) return placedScene;

@@ -52,6 +52,7 @@ export function useHeight(): HeightTool {
     () => createHeightValues(points, session.hasLidar),
     [points, session.hasLidar],
   );
+  // Read here despite the per-frame source, because it changes only when the user moves a long way.
   const isTooSteep = useFrameValue(
     session.tracker,
     ({ camera }) => step === 'top' && isAimTooSteep(points[0].position, camera),

@@ -44,6 +44,12 @@ function createReading(lengthMm: number, format: UnitFormat): LengthReading {
   return { text, lengthMm };
 }
 
+/** Shows how the text was read. Three decimals resemble a thousands group, so they need a reason. */
+function formatConfirmation(lengthMm: number, format: UnitFormat): string {
+  const isWholeCm = Math.round(lengthMm) % MM_PER_CM === 0;
+  return `= ${formatLengthMm(lengthMm, { ...format, precision: isWholeCm ? 2 : 3 })}`;
+}
+
 export function useLengthField(
   initialLengthMm: number | null,
   { imperialUnit = 'in', allowsZero, findProblem }: LengthFieldOptions = {},
@@ -76,7 +82,7 @@ export function useLengthField(
     hint:
       'error' in result
         ? `For example ${LENGTH_EXAMPLES[format.unit]}`
-        : `= ${formatLengthMm(result.lengthMm, { ...format, precision: 3 })}`,
+        : formatConfirmation(result.lengthMm, format),
     error: wasSubmitted || readings.length > 0 ? problem : null,
     changeText(newText) {
       setText(newText);

@@ -1,5 +1,5 @@
 /** Hanging the TV on a wall, dragging it, and drawing it. */
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { ArFrame, PlacedPoint } from '@/domain/ar/arTypes';
 import { getScreenRay } from '@/domain/ar/camera';
 import type { Plane } from '@/domain/geometry/plane';
@@ -55,6 +55,9 @@ export function useTvMount({
     () => mount && size && buildTvScene(mount, size, measuredWall),
     [mount, size, measuredWall],
   );
+
+  // A gesture gets no end event when a session restart removes its view.
+  useEffect(() => () => void drag.finish(), [drag, mount]);
 
   function resolveMount(plane: Plane, frame: ArFrame, tvSize: TvSize): TvMount {
     return constrainMount({ ...plane, floorY: findFloorY(frame) }, tvSize, measuredWall);

@@ -12,7 +12,7 @@ import type { ArSession } from '@/hooks/ar/useArSession';
 import { useSnappedAim, type SnappedAim } from '@/hooks/ar/useSnappedAim';
 import { useStepBackButton } from '@/hooks/ar/useStepBackButton';
 
-export const NO_WALL_MESSAGE = 'Nothing found here. On bare paint, tap Plain wall';
+export const NO_WALL_MESSAGE = 'No surface here. Try Plain wall';
 
 /** `base` takes any two points along the wall; `width` takes its two ends. */
 type WallPurpose = 'base' | 'width';

@@ -110,7 +110,7 @@ test('corners placed before the camera restarted can still be finished', async (
 test('a point on a plain wall suggests setting the wall', async () => {
   await renderWithCorners([LANDMARKS.plainWall]);
 
-  expect(screen.getByText(/tap Plain wall/)).toBeOnTheScreen();
+  expect(screen.getByText('No surface here. Try Plain wall')).toBeOnTheScreen();
 });
 
 test('a plain wall is measured after two points along its base', async () => {

@@ -174,7 +174,7 @@ describe('the TV on the wall', () => {
 
     await addPointsAt(app, [LANDMARKS.plainWall], 'Place TV');
 
-    expect(screen.getByText(/tap Plain wall/)).toBeOnTheScreen();
+    expect(screen.getByText('No surface here. Try Plain wall')).toBeOnTheScreen();
   });
 
   test('hangs on a plain wall that was set from its base', async () => {
