@@ -1,6 +1,6 @@
 import { createLandmark, LANDMARKS } from '@dev/simulation/landmarks';
 import { PLAIN_WALL_BASE, TV_WALL_ENDS } from '@dev/simulation/wallLandmarks';
-import { test } from './preview';
+import { test, type Preview } from './preview';
 
 const FIGURE_VIEW: [number, number] = [2.6, 3.3];
 const RUG_VIEW: [number, number] = [1.5, 3.9];
@@ -11,6 +11,15 @@ const RUG_CORNERS = [
   createLandmark([2, 0, 1.9], RUG_VIEW),
 ];
 const PLAIN_WALL_VIEW: [number, number] = [1.5, 0.9];
+
+async function captureSavedDetail(preview: Preview, name: string, prefix: string): Promise<void> {
+  await preview.press('Save');
+  await preview.submitSaveSheet(name);
+  await preview.press('Back');
+  await preview.press('Saved', 'tab');
+  await preview.press(new RegExp(`^${name},`));
+  await preview.capture(`${prefix}-detail`);
+}
 
 test('Height', async ({ preview }) => {
   await preview.launch();
@@ -25,6 +34,7 @@ test('Height', async ({ preview }) => {
   await preview.addPointsAt([LANDMARKS.figureHead]);
   await preview.aimAt(createLandmark([3.5, 0.8, 0.45], FIGURE_VIEW));
   await preview.capture('height-placed');
+  await captureSavedDetail(preview, 'Height in January', 'height');
 });
 
 test('Area', async ({ preview }) => {
@@ -39,6 +49,7 @@ test('Area', async ({ preview }) => {
   await preview.addPointsAt([RUG_CORNERS[3], RUG_CORNERS[0]]);
   await preview.aimAt(createLandmark([1.5, 0, 1.9], RUG_VIEW));
   await preview.capture('area-closed');
+  await captureSavedDetail(preview, 'Rug', 'area');
 });
 
 test('Area on a plain wall', async ({ preview }) => {
@@ -85,4 +96,6 @@ test('TV size', async ({ preview }) => {
   await preview.press('Done');
   await preview.press('1 inch larger');
   await preview.capture('tv-too-large');
+  await preview.press('75″', 'radio');
+  await captureSavedDetail(preview, 'Lounge TV', 'tv');
 });

@@ -4,7 +4,7 @@ import { ArScreenFrame } from '@/components/ar/ArScreenFrame';
 import { LiveLengthReadout } from '@/components/ar/LiveLengthReadout';
 import { createCancelControl } from '@/components/ar/pointControls';
 import { TvInputSheet } from '@/components/tv/TvInputTiles';
-import { TvDragLayer, TvFloatingControls } from '@/components/tv/TvMoveControls';
+import { TvDragLayer, TvMoveBar } from '@/components/tv/TvMoveControls';
 import { TvPanel } from '@/components/tv/TvPanel';
 import {
   createPlainWallControl,
@@ -56,7 +56,7 @@ function getSizeLayout(tv: TvSizeTool): ArStepLayout {
     return {
       ...layout,
       gestureLayer: <TvDragLayer controls={mountControls} />,
-      floatingContent: <TvFloatingControls placement={placement} />,
+      controls: <TvMoveBar placement={placement} />,
     };
 
   const mainControl: ArControl = selection.choice

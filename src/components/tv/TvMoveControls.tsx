@@ -7,8 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { PlacementControls } from '@/hooks/ar/usePlacement';
 import type { TvMountControls } from '@/hooks/tv/useTvMount';
-import { FIXED_COLORS } from '@/theme/palettes';
-import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
+import { usePalette } from '@/hooks/usePalette';
+import { MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
 /** Without a drag, Clear and placing it again move the TV too. */
 export function TvDragLayer({ controls }: { controls: TvMountControls }): ReactElement {
@@ -26,37 +26,42 @@ export function TvDragLayer({ controls }: { controls: TvMountControls }): ReactE
   );
 }
 
-export function TvFloatingControls({ placement }: { placement: PlacementControls }): ReactElement {
+/** A slim replacement for the control bar. */
+export function TvMoveBar({ placement }: { placement: PlacementControls }): ReactElement {
+  const palette = usePalette();
   return (
-    <View style={styles.row}>
-      <IconButton icon="arrow-undo" label="Undo" onPress={placement.undo} />
-      <IconButton icon="trash-outline" label="Clear" onPress={placement.clear} />
-      <View style={styles.dragHint}>
-        <AppIcon name="move" color={FIXED_COLORS.white} size={14} />
-        <ThemedText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE.display}>
-          Drag to move
-        </ThemedText>
-      </View>
+    <View style={styles.bar}>
+      <AppIcon name="move" color={palette.textMuted} size={16} />
+      <ThemedText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+        style={styles.hint}
+      >
+        Drag the TV to move it
+      </ThemedText>
+      <IconButton
+        icon="arrow-undo"
+        label="Undo"
+        backgroundColor={palette.fill}
+        onPress={placement.undo}
+      />
+      <IconButton
+        icon="trash-outline"
+        label="Clear"
+        backgroundColor={palette.fill}
+        onPress={placement.clear}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: SPACING_SCALE.sm,
-    pointerEvents: 'box-none',
-  },
-  dragHint: {
-    marginLeft: 'auto',
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING_SCALE.xs,
-    paddingHorizontal: SPACING_SCALE.md,
-    paddingVertical: SPACING_SCALE.xs,
-    borderRadius: CORNER_RADIUS.full,
-    backgroundColor: FIXED_COLORS.cameraControl,
-    pointerEvents: 'none',
+    gap: SPACING_SCALE.sm,
+    paddingHorizontal: SPACING_SCALE.lg,
   },
+  hint: { flex: 1 },
 });

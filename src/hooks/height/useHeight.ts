@@ -23,8 +23,8 @@ const STEPS = ['base', 'top', 'done'] as const;
 type HeightStep = (typeof STEPS)[number];
 
 const INSTRUCTIONS: Record<HeightStep, string> = {
-  base: 'Aim at the floor, right below the top',
-  top: 'Raise the ring to the top and add a point',
+  base: 'Aim at the floor beside the feet or base',
+  top: 'Aim at the top and add a point',
   done: 'Save it, or start a new one',
 };
 

@@ -49,5 +49,5 @@ test('Undo removes the top and keeps the floor point', async () => {
 
   await pressButton(app, 'Undo');
 
-  expect(screen.getByText('Raise the ring to the top and add a point')).toBeOnTheScreen();
+  expect(screen.getByText('Aim at the top and add a point')).toBeOnTheScreen();
 });
