@@ -3,8 +3,12 @@ import { ArReadout } from '@/components/ar/ArReadout';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { getRoundingNote } from '@/domain/measurement/describeMeasurement';
 import type { MeasurementValues } from '@/domain/measurement/measurement';
-import { formatAreaMm2, formatLengthMm, formatUncertaintyMm } from '@/domain/units/formatting';
-import { formatUncertainty } from '@/domain/units/quantity';
+import {
+  formatAreaMm2,
+  formatLengthMm,
+  formatUncertaintyMm,
+  formatUncertaintyMm2,
+} from '@/domain/units/formatting';
 import type { UnitFormat } from '@/domain/units/units';
 import { useFrameValue } from '@/hooks/ar/useFrameValue';
 import type { AreaTool } from '@/hooks/area/useArea';
@@ -14,8 +18,8 @@ type Formatter = (values: MeasurementValues, format: UnitFormat) => string;
 
 const formatArea: Formatter = ({ areaMm2 }, format) => formatAreaMm2(areaMm2 ?? 0, format);
 
-const formatAreaUncertainty: Formatter = ({ areaUncertaintyMm2 }, format) =>
-  formatUncertainty({ kind: 'area', areaMm2: areaUncertaintyMm2 ?? 0 }, format);
+const formatAreaUncertainty: Formatter = ({ areaUncertaintyMm2, areaMm2 }, format) =>
+  formatUncertaintyMm2(areaUncertaintyMm2 ?? 0, areaMm2 ?? 0, format);
 
 const formatPerimeter: Formatter = ({ totalMm, uncertaintyMm }, format) =>
   `${formatLengthMm(totalMm ?? 0, format)} ${formatUncertaintyMm(uncertaintyMm ?? 0, format)}`;

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { MeasurementValues } from '@/domain/measurement/measurement';
-import { formatAreaMm2, formatLengthMm } from '@/domain/units/formatting';
-import { formatUncertainty } from '@/domain/units/quantity';
+import { formatAreaMm2, formatLengthMm, formatUncertaintyMm2 } from '@/domain/units/formatting';
 import { useUnitFormat } from '@/hooks/storeHooks';
 import { SPACING_SCALE } from '@/theme/tokens';
 
@@ -32,7 +31,7 @@ export function PlanStatistics({ values }: { values: MeasurementValues }): React
   const uncertaintyText =
     areaUncertaintyMm2 === null
       ? undefined
-      : formatUncertainty({ kind: 'area', areaMm2: areaUncertaintyMm2 }, format);
+      : formatUncertaintyMm2(areaUncertaintyMm2, areaMm2 ?? 0, format);
   return (
     <View style={styles.row}>
       <Statistic

@@ -17,7 +17,9 @@ export function DraftSummary({ values }: { values: MeasurementValues }): ReactEl
   const format = useUnitFormat();
   const tool = TOOL_CATALOGUE[getMeasurementToolId(values)];
   const { label, quantity, uncertainty } = describeMeasurement(values).headline;
-  const caption = uncertainty ? `${label} · ${formatUncertainty(uncertainty, format)}` : label;
+  const caption = uncertainty
+    ? `${label} · ${formatUncertainty(uncertainty, quantity, format)}`
+    : label;
   return (
     <View accessible style={styles.summary}>
       <TintedIcon icon={tool.icon} tone={tool.tone} size={52} />

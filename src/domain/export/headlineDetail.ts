@@ -8,7 +8,7 @@ export function formatHeadlineDetail(
   format: UnitFormat,
 ): string {
   return [
-    uncertainty && formatUncertainty(uncertainty, format),
+    uncertainty && formatUncertainty(uncertainty, quantity, format),
     formatQuantityInOtherUnit(quantity, format),
   ]
     .filter(Boolean)

@@ -34,7 +34,7 @@ function formatUserText(text: string): string {
 }
 
 function buildValueCells({ quantity, uncertainty }: ValueRow, format: UnitFormat): string {
-  const uncertaintyText = uncertainty ? ` ${formatUncertainty(uncertainty, format)}` : '';
+  const uncertaintyText = uncertainty ? ` ${formatUncertainty(uncertainty, quantity, format)}` : '';
   return `<td class="number"><b>${escapeMarkup(formatQuantity(quantity, format))}</b><span class="muted">${escapeMarkup(uncertaintyText)}</span></td>
 <td class="number muted">${escapeMarkup(formatQuantityInOtherUnit(quantity, format) ?? '')}</td>`;
 }

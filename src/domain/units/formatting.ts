@@ -75,14 +75,23 @@ export function formatLengthMm(lengthMm: number, format: UnitFormat): string {
   return `${amount.toFixed(decimalCount)} ${unitMm === MM_PER_CM ? 'cm' : 'm'}`;
 }
 
-export function formatAreaMm2(areaMm2: number, { unit, precision }: UnitFormat): string {
+/** An area is shown in the small unit while it rounds below one large unit. */
+function selectAreaUnit(
+  areaMm2: number,
+  unit: UnitFormat['unit'],
+): { symbol: string; sizeMm2: BigNumber; isLarge: boolean } {
   const { small, large } = AREA_UNITS[unit];
   const smallUnitMm2 = new BigNumber(small.sideMm).pow(2);
   const largeUnitMm2 = new BigNumber(large.sideMm).pow(2);
-  const smallAmount = roundQuotient(areaMm2, smallUnitMm2, 0);
-  if (smallAmount.times(smallUnitMm2).lt(largeUnitMm2))
-    return `${smallAmount.toFixed(0)} ${small.symbol}`;
-  return `${roundQuotient(areaMm2, largeUnitMm2, precision).toFixed(precision)} ${large.symbol}`;
+  return roundQuotient(areaMm2, smallUnitMm2, 0).times(smallUnitMm2).lt(largeUnitMm2)
+    ? { symbol: small.symbol, sizeMm2: smallUnitMm2, isLarge: false }
+    : { symbol: large.symbol, sizeMm2: largeUnitMm2, isLarge: true };
+}
+
+export function formatAreaMm2(areaMm2: number, { unit, precision }: UnitFormat): string {
+  const { symbol, sizeMm2, isLarge } = selectAreaUnit(areaMm2, unit);
+  const decimalCount = isLarge ? precision : 0;
+  return `${roundQuotient(areaMm2, sizeMm2, decimalCount).toFixed(decimalCount)} ${symbol}`;
 }
 
 export function formatAngleDeg(angleDeg: number): string {
@@ -101,14 +110,16 @@ export function formatUncertaintyMm(uncertaintyMm: number, { unit }: UnitFormat)
   return `± ${(Math.ceil(uncertaintyMm / stepMm) * stepMm) / MM_PER_CM} cm`;
 }
 
-/** Rounds up. The large unit is used from 0.01 m² or 0.1 ft², so that it matches the area's. */
-export function formatUncertaintyMm2(uncertaintyMm2: number, { unit }: UnitFormat): string {
-  const { small, large } = AREA_UNITS[unit];
-  const decimalCount = unit === 'metric' ? 2 : 1;
-  const largeAmount = new BigNumber(uncertaintyMm2).div(large.sideMm ** 2);
-  if (largeAmount.shiftedBy(decimalCount).gte(1))
-    return `± ${largeAmount.toFixed(decimalCount, BigNumber.ROUND_UP)} ${large.symbol}`;
-  return `± ${Math.ceil(uncertaintyMm2 / small.sideMm ** 2)} ${small.symbol}`;
+/** Rounds up, in the unit that `areaMm2` is shown in. */
+export function formatUncertaintyMm2(
+  uncertaintyMm2: number,
+  areaMm2: number,
+  { unit }: UnitFormat,
+): string {
+  const { symbol, sizeMm2, isLarge } = selectAreaUnit(areaMm2, unit);
+  const largeUnitDecimalCount = unit === 'metric' ? 2 : 1;
+  const amount = new BigNumber(uncertaintyMm2).div(sizeMm2);
+  return `± ${amount.toFixed(isLarge ? largeUnitDecimalCount : 0, BigNumber.ROUND_UP)} ${symbol}`;
 }
 
 /** Whether the displayed `lengthsMm` add up to something other than their displayed sum. */

@@ -56,9 +56,14 @@ export function formatQuantityInOtherUnit(quantity: Quantity, format: UnitFormat
   return otherText === formatQuantity(quantity, format) ? null : otherText;
 }
 
-/** Formats `uncertainty` as "± …". */
-export function formatUncertainty(uncertainty: Quantity, format: UnitFormat): string {
+/** Formats the `uncertainty` of `quantity` as "± …". */
+export function formatUncertainty(
+  uncertainty: Quantity,
+  quantity: Quantity,
+  format: UnitFormat,
+): string {
   if (uncertainty.kind === 'length') return formatUncertaintyMm(uncertainty.lengthMm, format);
-  if (uncertainty.kind === 'area') return formatUncertaintyMm2(uncertainty.areaMm2, format);
+  if (uncertainty.kind === 'area' && quantity.kind === 'area')
+    return formatUncertaintyMm2(uncertainty.areaMm2, quantity.areaMm2, format);
   return `± ${formatQuantity(uncertainty, format)}`;
 }

@@ -56,19 +56,17 @@ describe.each([
       expect(screen.getAllByText(text, { exact: false })[0]).toBeOnTheScreen();
   });
 
-  test.each(['Image', 'PDF summary', 'CSV table'])(
-    'exports every value as "%s"',
-    async (option) => {
-      const app = await renderSavedList();
-      captureViewsAsText(app);
-      await pressButton(app, /^Lounge,/);
-      await pressButton(app, 'Export');
-      await settleScreenshots();
+  test('has every value in the image, the PDF and the CSV', async () => {
+    const app = await renderSavedList();
+    captureViewsAsText(app);
+    await pressButton(app, /^Lounge,/);
+    await pressButton(app, 'Export');
+    await settleScreenshots();
 
-      await pressButton(app, option);
+    for (const option of ['Image', 'PDF summary', 'CSV table']) await pressButton(app, option);
 
-      const content = strFromU8(getSharedFiles(app)[0].bytes);
-      for (const text of [headline, ...details]) expect(content).toContain(text);
-    },
-  );
+    const contents = getSharedFiles(app).map(({ bytes }) => strFromU8(bytes));
+    for (const text of [headline, ...details])
+      expect(contents).toEqual(Array(3).fill(expect.stringContaining(text)));
+  });
 });
