@@ -53,8 +53,11 @@ export function describeBackupProblem(problem: TransferProblem): OutcomeText {
 
 export function describeBackup(backup: CreatedBackup): OutcomeText {
   const sizeText = `${formatDecimal(Math.max(0.1, backup.byteCount / 1e6), 1)} MB`;
-  const countsText = `${formatCount(backup.measurementCount, 'measurement')}, ${formatCount(backup.projectCount, 'project')}`;
-  return { title: 'Your backup is ready', message: `${countsText}\n${sizeText}` };
+  const lines = [
+    formatCount(backup.measurementCount, 'measurement'),
+    `${formatCount(backup.projectCount, 'project')} · ${sizeText}`,
+  ];
+  return { title: 'Your backup is ready', message: lines.join('\n') };
 }
 
 export function describeRestore(summary: RestoreSummary): OutcomeText {

@@ -1,13 +1,13 @@
 /** The shared image of one measurement: its picture, if it has one, above its values. */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { RoomPlanPreview } from '@/components/room/RoomPlanPreview';
 import { formatItemCaption, type ExportItem } from '@/domain/export/exportItem';
 import { formatHeadlineDetail } from '@/domain/export/headlineDetail';
 import { getPreferredHeight } from '@/domain/export/screenshotLayout';
 import { getRoundingNote } from '@/domain/measurement/describeMeasurement';
 import { formatQuantity } from '@/domain/units/quantity';
+import { usePreviewWidth } from '@/hooks/export/usePreviewWidth';
 import { useUnitFormat } from '@/hooks/storeHooks';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { AnnotatedScreenshot, type ScreenshotStatus } from './AnnotatedScreenshot';
@@ -25,7 +25,7 @@ export function MeasurementCard({
   onScreenshotSettled,
 }: Props): ReactElement {
   const format = useUnitFormat();
-  const width = useSafeAreaFrame().width - 2 * SPACING_SCALE.lg;
+  const width = usePreviewWidth();
   const { measurement, headline, rows } = item;
   return (
     <ValuesCard

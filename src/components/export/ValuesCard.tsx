@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { usePreviewWidth } from '@/hooks/export/usePreviewWidth';
 import { usePalette } from '@/hooks/usePalette';
 import { FIXED_COLORS } from '@/theme/palettes';
 import { SPACING_SCALE } from '@/theme/tokens';
@@ -16,7 +17,9 @@ type Props = {
 };
 
 const MAX_SINGLE_COLUMN_ROW_COUNT = 4;
-const MAX_NARROW_ROW_LENGTH = 22;
+const NARROW_ROW_PERCENT = 47;
+// An upper bound on the mean advance of a row's characters, including the gap before its value.
+const CHARACTER_WIDTH = 7.8;
 
 export function ValuesCard({
   title,
@@ -27,9 +30,10 @@ export function ValuesCard({
   picture,
 }: Props): ReactElement {
   const palette = usePalette();
+  const narrowRowWidth = ((usePreviewWidth() - 2 * SPACING_SCALE.lg) * NARROW_ROW_PERCENT) / 100;
   const hasTwoColumns =
     rows.length > MAX_SINGLE_COLUMN_ROW_COUNT &&
-    rows.every(({ label, value }) => label.length + value.length <= MAX_NARROW_ROW_LENGTH);
+    rows.every(({ label, value }) => (label + value).length * CHARACTER_WIDTH <= narrowRowWidth);
   return (
     <View>
       {picture && <View style={styles.picture}>{picture}</View>}
@@ -114,5 +118,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING_SCALE.xs,
     borderTopWidth: 1,
   },
-  narrowRow: { width: '47%' },
+  narrowRow: { width: `${NARROW_ROW_PERCENT}%` },
 });

@@ -30,6 +30,7 @@ section { margin-top: 28pt; }
 .columns { display: flex; align-items: flex-start; }
 .columns > * { flex: 1; min-width: 0; }
 .columns > :first-child { margin-right: 18pt; }
+.caution + section .columns > figure { flex: 1.35; }
 figure { border-radius: 8pt; overflow: hidden; background: ${fill}; }
 figure svg { display: block; width: 100%; height: auto; }
 figure.plan { background: none; border: 0.5pt solid ${border}; margin-bottom: 12pt; }

@@ -41,7 +41,7 @@ test('Retry finishes a backup that failed', async () => {
 
   await pressButton(app, 'Retry');
 
-  expect(await screen.findByText(/^10 measurements, 1 project/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^10 measurements\s1 project/)).toBeOnTheScreen();
 });
 
 test('restored measurements appear in Saved', async () => {

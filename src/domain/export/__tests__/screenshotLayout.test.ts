@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { ScreenOverlay, ScreenPoint } from '@/domain/overlay/screenOverlay';
 import type { UnitFormat } from '@/domain/units/units';
 import { DESK_OVERLAY } from '@dev/testing/sampleLibrary';

@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { updateCrc32 } from '../crc32';
 
 test('gives the standard check value', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { BackupError } from '@/services/backup/backupFormat';
 import { createSampleBackup, restoreBytes } from '@dev/testing/backupFiles';
