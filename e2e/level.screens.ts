@@ -1,4 +1,4 @@
-import { restPhone } from './levelActions';
+import { restPhone } from './instrumentActions';
 import { test } from './preview';
 
 test('Level, Bubble and Surface', async ({ preview }) => {

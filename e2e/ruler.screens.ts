@@ -1,5 +1,5 @@
 import { DISPLAY_PRESETS } from '@dev/simulation/displayPresets';
-import { dragSlider } from './levelActions';
+import { dragSlider } from './instrumentActions';
 import { test } from './preview';
 
 test('Ruler', async ({ preview }) => {

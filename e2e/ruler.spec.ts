@@ -1,4 +1,4 @@
-import { dragSlider } from './levelActions';
+import { dragSlider } from './instrumentActions';
 import { test } from './preview';
 
 test('a dragged ruler marker changes the reading', async ({ preview }) => {

@@ -23,7 +23,7 @@ import { ReversalIllustration } from './ReversalIllustration';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.24;
 
-const ERROR_MESSAGES: Record<ReversalError, { message: string; detail: string }> = {
+const REVERSAL_ERROR_MESSAGES: Record<ReversalError, { message: string; detail: string }> = {
   no_reading: { message: 'Too few readings arrived', detail: 'Take the reading again.' },
   moving: {
     message: 'The phone moved',
@@ -90,7 +90,7 @@ export function ReversalStep({ reversal }: { reversal: ReversalCalibration }): R
   useAnnouncement(error ? null : title);
   return (
     <ScrollContent>
-      {error && <StatusBanner {...ERROR_MESSAGES[error]} />}
+      {error && <StatusBanner {...REVERSAL_ERROR_MESSAGES[error]} />}
       <SurfaceCard>
         <ReversalIllustration
           firstPose={firstReading?.pose}

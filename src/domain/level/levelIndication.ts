@@ -7,7 +7,7 @@ const CORNER_RATIO = Math.tan(Math.PI / 8);
 const HALF_TRAVEL_DEG = 3;
 
 /** Screen coordinates, with y down. A bubble offset is a fraction of the bubble's travel. */
-export type BubbleOffset = { x: number; y: number };
+type BubbleOffset = { x: number; y: number };
 
 export type LevelIndication = {
   /** Clockwise, from the screen's horizontal axis. */
