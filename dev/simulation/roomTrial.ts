@@ -11,7 +11,7 @@ import type { Vec3 } from '@/domain/geometry/vec3';
 import { toFloorPoint } from '@/domain/room/captureRoom';
 import { refineOutline } from '@/domain/room/refineOutline';
 import { rescaleOutline } from '@/domain/room/resizeOutline';
-import { getWalls } from '@/domain/room/walls';
+import { getAdjacentWalls, getWalls, type Wall } from '@/domain/room/walls';
 import { MM_PER_METRE } from '@/domain/units/units';
 import { simulateAimTrial } from './aimTrial';
 import type { NoiseProfile } from './noiseProfiles';
@@ -26,6 +26,9 @@ export type RoomErrors = {
   /** The other walls, after the true length of the longest is typed. */
   rescaledMm: number;
 };
+
+/** The user aims at each corner from 0.4–1.8 m away: from inside the room, or along the wall before it. */
+type WalkPath = 'inside' | 'alongWalls';
 
 type SimulatedWalk = { rawCorners: FloorPoint[]; refinedCorners: FloorPoint[] };
 
@@ -63,15 +66,33 @@ function toRoomPosition({ x, z }: FloorPoint, heightM: number): Vec3 {
   return { x: x / MM_PER_METRE, y: heightM, z: z / MM_PER_METRE };
 }
 
-/** The user aims at each corner from 0.4–1.8 m inside it, and then at the first corner again. */
+/** The horizontal direction in which the user faces the corner at the start of wall `wallIndex`. */
+function chooseAimDirection(
+  random: SeededRandom,
+  walls: Wall[],
+  wallIndex: number,
+  path: WalkPath,
+): FloorPoint {
+  if (path === 'inside')
+    return rotateFloorPoint(
+      walls[wallIndex].outwardNormal,
+      toRadians(random.nextUniform(-60, -30)),
+    );
+  const { previous } = getAdjacentWalls(walls, wallIndex);
+  return rotateFloorPoint(previous.direction, toRadians(random.nextUniform(-15, -5)));
+}
+
+/** Visits every corner, and then the first again. */
 function simulateWalk(
   random: SeededRandom,
   profile: NoiseProfile,
   corners: FloorPoint[],
+  path: WalkPath,
 ): SimulatedWalk {
   const walls = getWalls(corners);
-  const stops = [...walls, walls[0]].map(({ start, outwardNormal }) => {
-    const direction = rotateFloorPoint(outwardNormal, toRadians(random.nextUniform(-60, -30)));
+  const stops = [...walls.keys(), 0].map((wallIndex) => {
+    const { start } = walls[wallIndex];
+    const direction = chooseAimDirection(random, walls, wallIndex, path);
     const standpoint = offsetFloorPoint(start, direction, -random.nextUniform(400, 1800));
     return {
       target: toRoomPosition(start, 0),
@@ -101,6 +122,7 @@ export function measureRoomErrors(
   profile: NoiseProfile,
   trialCount: number,
   seed: number,
+  path: WalkPath = 'inside',
 ): RoomErrors {
   const random = createSeededRandom(seed);
   const trials = Array.from({ length: trialCount }, (_, trialIndex) => {
@@ -109,7 +131,7 @@ export function measureRoomErrors(
     const typedIndex = trueLengthsMm.indexOf(Math.max(...trueLengthsMm));
     const getErrorsMm = (outline: FloorPoint[]): number[] =>
       getSideLengths(outline).map((lengthMm, index) => lengthMm - trueLengthsMm[index]);
-    const { rawCorners, refinedCorners } = simulateWalk(random, profile, corners);
+    const { rawCorners, refinedCorners } = simulateWalk(random, profile, corners, path);
     const rescaledCorners = rescaleOutline(refinedCorners, typedIndex, trueLengthsMm[typedIndex]);
     return {
       rawMm: getErrorsMm(rawCorners),
@@ -137,7 +159,9 @@ export function measureObliqueRetention(
   const slantsDeg = Array.from({ length: trialCount }, () => {
     const corners = createRandomRoom(random, 0);
     corners[2].x -= corners[2].z * Math.tan(toRadians(slantDeg));
-    const [first, second] = getWalls(simulateWalk(random, profile, corners).refinedCorners);
+    const [first, second] = getWalls(
+      simulateWalk(random, profile, corners, 'inside').refinedCorners,
+    );
     return toDegrees(Math.asin(Math.abs(getFloorDotProduct(first.direction, second.direction))));
   });
   return slantsDeg.filter((measuredDeg) => measuredDeg > slantDeg / 2).length / trialCount;

@@ -1,9 +1,9 @@
 /** What a user does with a room plan in several tests. */
 import { screen } from '@testing-library/react-native';
 import type { Measurement } from '@/domain/measurement/measurement';
-import { storeRecords } from './records';
 import { createTestServices, renderApp, type RenderedApp } from './renderApp';
-import { openArTool, openTab, pressButton } from './userActions';
+import { openDetail, renderSavedTab } from './savedActions';
+import { openArTool, pressButton } from './userActions';
 
 export async function openRoomCapture(services = createTestServices()): Promise<RenderedApp> {
   services.purchases.state.set('active');
@@ -14,11 +14,8 @@ export async function openRoomCapture(services = createTestServices()): Promise<
 
 /** Opens the plan of `measurement` as a user without PRO. */
 export async function openSavedPlan(measurement: Measurement): Promise<RenderedApp> {
-  const services = createTestServices();
-  await storeRecords(services, [measurement]);
-  const app = await renderApp(services);
-  await openTab(app, 'Saved');
-  await pressButton(app, new RegExp(`^${measurement.name},`));
+  const app = await renderSavedTab([measurement]);
+  await openDetail(app, measurement.name);
   await pressButton(app, 'Open plan');
   return app;
 }

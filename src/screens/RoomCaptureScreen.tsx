@@ -32,6 +32,7 @@ export function RoomCaptureScreen(): ReactElement {
       />
       <LeaveConfirmation
         hasUnsavedWork={placement.points.length > 0 && !draft.isHandedOver}
+        canKeepDraft={draft.isStored}
         onDiscard={draft.discard}
       />
     </>

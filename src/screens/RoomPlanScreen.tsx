@@ -66,7 +66,11 @@ export function RoomPlanScreen({ route, navigation }: RootScreenProps<'RoomPlan'
       </ScrollContent>
       <PlanSheets plan={plan} state={state} />
       <SaveSheet flow={saveFlow} />
-      <LeaveConfirmation hasUnsavedWork={state.hasUnsavedWork} onDiscard={saveFlow.discard} />
+      <LeaveConfirmation
+        canKeepDraft
+        hasUnsavedWork={state.hasUnsavedWork}
+        onDiscard={saveFlow.discard}
+      />
     </ScreenLayout>
   );
 }

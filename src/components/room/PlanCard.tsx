@@ -73,7 +73,7 @@ export function PlanCard({ plan, state }: Props): ReactElement {
           <PlanGraphic drawing={drawing} size={size} viewport={viewport} />
         </View>
       </GestureDetector>
-      <ThemedText variant="caption" color="textMuted" isCentered>
+      <ThemedText variant="caption" color="textMuted" isCentered style={styles.hint}>
         {labelledWallCount < plan.corners.length
           ? 'Zoom in to see every length'
           : 'Tap a wall to type its length'}
@@ -115,6 +115,7 @@ export function PlanCard({ plan, state }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   canvas: { alignItems: 'center', overflow: 'hidden' },
+  hint: { paddingTop: SPACING_SCALE.xs, paddingHorizontal: SPACING_SCALE.md },
   toolbar: {
     flexDirection: 'row',
     gap: SPACING_SCALE.xs,

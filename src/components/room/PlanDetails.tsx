@@ -56,8 +56,8 @@ export function PlanDetails({ plan, state }: Props): ReactElement {
             <PlanRow
               key={opening.id}
               title={openingNames[index]}
-              caption={`On wall ${opening.wallIndex + 1}`}
-              valueText={formatOpeningSize(opening, format)}
+              caption={formatOpeningSize(opening, format)}
+              valueText={`Wall ${opening.wallIndex + 1}`}
               onPress={() => state.editTarget({ opening })}
             />
           ))}

@@ -6,7 +6,12 @@ import { useAppDispatch } from '@/hooks/storeHooks';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { discardDraft, updateDraft } from '@/store/drafts/draftThunks';
 
-export type RoomDraft = { isHandedOver: boolean; openPlan: () => void; discard: () => void };
+export type RoomDraft = {
+  isStored: boolean;
+  isHandedOver: boolean;
+  openPlan: () => void;
+  discard: () => void;
+};
 
 /** `values` is memoized, and null while the corners do not enclose a room. */
 export function useRoomDraft(values: MeasurementValues | null): RoomDraft {
@@ -25,6 +30,7 @@ export function useRoomDraft(values: MeasurementValues | null): RoomDraft {
   }, [isHandedOver, navigation, draftId]);
 
   return {
+    isStored: values !== null,
     isHandedOver,
     openPlan: () => setIsHandedOver(true),
     discard: () => void dispatch(discardDraft(draftId)),

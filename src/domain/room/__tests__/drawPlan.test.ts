@@ -102,6 +102,15 @@ test.each(['triangle', 'lShape', 'corridor'] as const)(
   },
 );
 
+test.each([240, 264, 300, 334])(
+  'the furnished L shape has all six labels on a canvas %d wide',
+  (width) => {
+    expect(countLengthLabels(drawPlanToFit(LIVING_ROOM_PLAN, { width, height: 226 }, METRIC))).toBe(
+      6,
+    );
+  },
+);
+
 test('zooming in labels all 28 walls of a large plan', () => {
   const plan = createRoomPlan(OUTLINES.openPlan, null);
 

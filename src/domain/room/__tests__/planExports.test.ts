@@ -1,4 +1,4 @@
-import { DxfParser, type IPolylineEntity, type ITextEntity } from 'dxf-parser';
+import Parser, { type IPolylineEntity, type ITextEntity } from 'dxf-parser';
 import { parse } from 'papaparse';
 import { getSignedArea } from '@/domain/geometry/floorPoint';
 import { createRoomPlan } from '@/domain/room/createRoom';
@@ -14,7 +14,7 @@ const IMPERIAL = { unit: 'imperial', precision: 2 } as const;
 const MM_PER_PRINTED_POINT = 25.4 / 72;
 
 describe('DXF', () => {
-  const dxf = new DxfParser().parseSync(createPlanDxf(LIVING_ROOM_PLAN, METRIC))!;
+  const dxf = new Parser().parseSync(createPlanDxf(LIVING_ROOM_PLAN, METRIC))!;
 
   /** The vertices of each polyline on `layer`, with the DXF y coordinate as `z`. */
   function readPolylines(layer: string) {
@@ -57,7 +57,7 @@ describe('DXF', () => {
   });
 
   test('writes feet and inches in ASCII', () => {
-    const entities = new DxfParser().parseSync(createPlanDxf(LIVING_ROOM_PLAN, IMPERIAL))!
+    const entities = new Parser().parseSync(createPlanDxf(LIVING_ROOM_PLAN, IMPERIAL))!
       .entities as ITextEntity[];
 
     expect(entities.map(({ text }) => text)).toEqual(

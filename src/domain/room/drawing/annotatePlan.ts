@@ -14,7 +14,7 @@ import {
 } from './wallAnnotations';
 
 // A screen can be zoomed, so it omits the label of a crowded wall. A print tries more positions.
-const SCREEN_LEADERS: LeaderRules = { lengthsPt: [7], anglesDeg: [0, 15, -15, 40, -40] };
+const SCREEN_LEADERS: LeaderRules = { lengthsPt: [7], anglesDeg: [0, 15, -15, 50, -50] };
 const PRINT_LEADERS: LeaderRules = {
   lengthsPt: [8, 18, 30, 44, 60],
   anglesDeg: [0, 12, -12, 30, -30, 55, -55],

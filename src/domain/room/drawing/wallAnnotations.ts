@@ -17,6 +17,7 @@ export type Annotation = { label: PlanLabel; lines: PlanShape[] };
 export type LeaderRules = { lengthsPt: number[]; anglesDeg: number[] };
 
 const WALL_CLEARANCE_PT = 5;
+const CORNER_GAP_PT = 2;
 const TICK_LENGTH_PT = 4;
 const LEADER_START_PT = 2;
 // Positions along a wall, as fractions of the length that its label leaves free.
@@ -51,13 +52,21 @@ function reserveAlongWall(
     .find((candidate) => placer.tryReserve([candidate]));
 }
 
-/** The middle of a wall, moved away from an inward corner, where the next wall needs `depthMm`. */
-function getClearMiddleMm(walls: Wall[], wallIndex: number, depthMm: number): number {
+/** Where a label of `widthMm` leaves `depthMm` free for the next wall's label at an inward corner. */
+function getClearMiddleMm(
+  walls: Wall[],
+  wallIndex: number,
+  widthMm: number,
+  depthMm: number,
+): number {
   const { lengthMm, outwardNormal } = walls[wallIndex];
   const { previous, next } = getAdjacentWalls(walls, wallIndex);
-  const startMm = depthMm * Math.max(0, -getFloorDotProduct(previous.direction, outwardNormal));
-  const endMm = lengthMm - depthMm * Math.max(0, getFloorDotProduct(next.direction, outwardNormal));
-  return clampNumber((startMm + endMm) / 2, 0, lengthMm);
+  const startGapMm = depthMm * Math.max(0, -getFloorDotProduct(previous.direction, outwardNormal));
+  const endGapMm = depthMm * Math.max(0, getFloorDotProduct(next.direction, outwardNormal));
+  // A label that is longer than the rest of the wall overhangs the end that has no inward corner.
+  const overhangMm = Math.max(0, widthMm + startGapMm + endGapMm - lengthMm);
+  const shiftMm = ((startGapMm - endGapMm) * (1 + overhangMm / depthMm)) / 2;
+  return clampNumber(lengthMm / 2 + shiftMm, 0, lengthMm);
 }
 
 /** Places `label` outside its wall and parallel to it, on a line as long as the wall. */
@@ -70,7 +79,8 @@ export function placeOnDimensionLine(
   const wall = walls[wallIndex];
   const outwardMm =
     placer.thicknessMm + WALL_CLEARANCE_PT * placer.mmPerPoint + label.box.heightMm / 2;
-  const middleMm = getClearMiddleMm(walls, wallIndex, outwardMm + label.box.heightMm / 2);
+  const depthMm = outwardMm + label.box.heightMm / 2 + CORNER_GAP_PT * placer.mmPerPoint;
+  const middleMm = getClearMiddleMm(walls, wallIndex, label.box.widthMm, depthMm);
   const parallelBox = { ...label.box, direction: getReadingDirection(wall) };
   const box = reserveAlongWall(placer, wall, parallelBox, outwardMm, middleMm);
   if (!box) return null;
