@@ -4,8 +4,12 @@ import { useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { PerspectiveCamera, type Scene, type WebGLRenderer } from 'three';
 import { createGlRenderer } from '@/components/viewer/createGlRenderer';
+import {
+  PerspectiveCamera,
+  type Scene,
+  type WebGLRenderer,
+} from '@/components/viewer/threeClasses';
 import type { CameraPose } from '@/domain/ar/arTypes';
 import { addVectors } from '@/domain/geometry/vec3';
 import type { RoomViewProps } from '@dev/fakeArService';

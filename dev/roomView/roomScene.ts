@@ -1,15 +1,15 @@
 /** The three.js scene of a simulated room. Lighting is baked into vertex colours. */
+import { DoubleSide } from 'three/src/constants.js';
+import { Float32BufferAttribute } from 'three/src/core/BufferAttribute.js';
+import { ShapeUtils } from 'three/src/extras/ShapeUtils.js';
+import { Vector2 } from 'three/src/math/Vector2.js';
 import {
   BufferGeometry,
   Color,
-  DoubleSide,
-  Float32BufferAttribute,
   Mesh,
   MeshBasicMaterial,
   Scene,
-  ShapeUtils,
-  Vector2,
-} from 'three';
+} from '@/components/viewer/threeClasses';
 import { getPlaneAxes } from '@/domain/geometry/plane';
 import { getDotProduct, normalizeVector, type Vec3 } from '@/domain/geometry/vec3';
 import type { SimulatedRoom, Surface } from '@dev/simulation/roomGeometry';

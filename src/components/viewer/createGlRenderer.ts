@@ -1,5 +1,5 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
-import { WebGLRenderer } from 'three';
+import { WebGLRenderer } from './threeClasses';
 
 /** A renderer over expo-gl's context. Call `gl.endFrameEXP()` after each render. */
 export function createGlRenderer(gl: ExpoWebGLRenderingContext): WebGLRenderer {

@@ -1,6 +1,6 @@
 /** Draws one model into a GL context, only when it is asked to. */
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
-import { PerspectiveCamera } from 'three';
+import { PerspectiveCamera } from './threeClasses';
 import type { ArCamera } from '@/domain/ar/arTypes';
 import { toCameraSpace } from '@/domain/ar/camera';
 import { toDegrees } from '@/domain/geometry/scalar';

@@ -16,7 +16,7 @@ import {
   Scene,
   Sphere,
   Vector3,
-} from 'three';
+} from './threeClasses';
 import type { ModelPart } from '@/domain/model/triangleMesh';
 import { listFrameVertices, type ModelFrame } from '@/domain/viewer/modelFrame';
 import { getFrameSphere } from '@/domain/viewer/orbitView';

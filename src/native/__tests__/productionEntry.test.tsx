@@ -22,7 +22,7 @@ jest.mock('../storePurchaseService', () => ({
   createStorePurchaseService: jest.requireActual('@dev/fakePurchaseService')
     .createFakePurchaseService,
 }));
-jest.mock('three', () => {
+jest.mock('three/src/constants.js', () => {
   throw new Error('three was evaluated at launch');
 });
 jest.mock('@reactvision/react-viro/dist/components/AR/ViroARSceneNavigator', () => {
