@@ -5,16 +5,19 @@ import type { Project } from '@/domain/measurement/project';
 import type { RootState } from '@/store/storeTypes';
 import type { PendingDeletion } from './librarySlice';
 
+const selectStoredMeasurements = createSelector(
+  [(state: RootState) => state.library.measurements],
+  (measurements): Measurement[] =>
+    Object.values(measurements).sort((a, b) => b.createdAt - a.createdAt),
+);
+
 /** Newest first, without pending deletions. */
 export const selectMeasurements = createSelector(
-  [
-    (state: RootState) => state.library.measurements,
-    (state: RootState) => state.library.pendingDeletions,
-  ],
-  (measurements, pendingDeletions): Measurement[] =>
-    Object.values(measurements)
-      .filter(({ id }) => !pendingDeletions.some(({ measurementId }) => measurementId === id))
-      .sort((a, b) => b.createdAt - a.createdAt),
+  [selectStoredMeasurements, (state: RootState) => state.library.pendingDeletions],
+  (measurements, pendingDeletions): Measurement[] => {
+    const pendingIds = new Set(pendingDeletions.map(({ measurementId }) => measurementId));
+    return measurements.filter(({ id }) => !pendingIds.has(id));
+  },
 );
 
 /** Newest first. */
