@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getPlaneAxes } from '../plane';
 import { findPolygonError, measurePolygon } from '../polygon';
 import { addScaledVector, addVectors, normalizeVector, UP, type Vec3 } from '../vec3';
