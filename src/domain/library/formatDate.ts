@@ -1,20 +1,17 @@
-/** Dates in the same form as in exports, and times on the phone's 12-hour or 24-hour clock. */
-import { formatExportDate } from '@/domain/export/exportDate';
+/** Dates in the phone's regional format. */
 
 // Constructing a formatter is slow in Hermes, so each is created once, on first use.
-function createFormatter(
-  locale: string | undefined,
-  options: Intl.DateTimeFormatOptions,
-): (timeMs: number) => string {
+function createFormatter(options: Intl.DateTimeFormatOptions): (timeMs: number) => string {
   let formatter: Intl.DateTimeFormat | undefined;
   return (timeMs) => {
-    formatter ??= new Intl.DateTimeFormat(locale, options);
+    formatter ??= new Intl.DateTimeFormat(undefined, options);
     return formatter.format(timeMs);
   };
 }
 
-const formatDayAndMonth = createFormatter('en-GB', { day: 'numeric', month: 'short' });
-const formatTime = createFormatter(undefined, { hour: 'numeric', minute: '2-digit' });
+const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
+const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
 
 /** "Today", "Yesterday", or the date, with its year only when that differs from the year of `nowMs`. */
 export function formatDay(timeMs: number, nowMs: number): string {
@@ -25,7 +22,7 @@ export function formatDay(timeMs: number, nowMs: number): string {
   if (date.toDateString() === yesterday.toDateString()) return 'Yesterday';
   return date.getFullYear() === today.getFullYear()
     ? formatDayAndMonth(timeMs)
-    : formatExportDate(timeMs);
+    : formatFullDate(timeMs);
 }
 
 export function formatDayAndTime(timeMs: number): string {
