@@ -17,7 +17,7 @@ import { MM_PER_METRE } from '@/domain/units/units';
 const REGION_MARGIN_M = 0.5;
 const MIN_SPANNED_AREA_M2 = 1e-8;
 
-export function isOnPlane(position: Vec3, plane: Plane): boolean {
+function isOnPlane(position: Vec3, plane: Plane): boolean {
   return Math.abs(getSignedPlaneDistance(position, plane)) * MM_PER_METRE <= MAX_PLANE_OFFSET_MM;
 }
 

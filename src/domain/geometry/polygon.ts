@@ -14,7 +14,7 @@ export type PolygonError = 'too_few_corners' | 'too_many_corners' | 'off_plane' 
 export type PolygonMeasurement = { areaMm2: number; perimeterMm: number; sideLengthsMm: number[] };
 
 /** Coordinates on the plane through the first corner, which becomes the origin. */
-export function toPlaneOutline(cornersMm: Vec3[], planeNormal: Vec3): FloorPoint[] {
+function toPlaneOutline(cornersMm: Vec3[], planeNormal: Vec3): FloorPoint[] {
   const { u, v } = getPlaneAxes(normalizeVector(planeNormal));
   return cornersMm.map((corner) => {
     const offset = subtractVectors(corner, cornersMm[0]);
