@@ -5,13 +5,13 @@ import { LANDMARKS } from '@dev/simulation/landmarks';
 import { test } from './preview';
 import { storeSampleLibrary } from './sampleLibrary';
 import { getRow } from './savedRows';
-import { dragModel, scanRoom, sweepRoom } from './scanActions';
+import { dragModel, saveModel, scanRoom, sweepRoom } from './scanActions';
 
 test('3D room', async ({ preview }) => {
   await preview.launch(({ purchases }) => purchases.state.set('active'));
   await preview.openArTool('3D room');
   await preview.capture('scan-start');
-  await sweepRoom(preview, SCAN_VIEWPOINTS.slice(0, 14));
+  await sweepRoom(preview, SCAN_VIEWPOINTS.slice(0, 9));
   await preview.aimAt(LANDMARKS.deskCenter);
   await preview.capture('scan-progress');
   await preview.press('Finish');
@@ -20,7 +20,7 @@ test('3D room', async ({ preview }) => {
   await preview.expectText('A wall is missing');
   await preview.capture('scan-missing-wall');
   await preview.press('Keep scanning');
-  await sweepRoom(preview, SCAN_VIEWPOINTS.slice(14));
+  await sweepRoom(preview, SCAN_VIEWPOINTS.slice(9));
   await preview.aimAt(LANDMARKS.tvWall);
   await preview.expectText('All covered. Tap Finish');
   await preview.capture('scan-complete');
@@ -44,7 +44,7 @@ test('3D scanner', async ({ preview }) => {
   await preview.press('Close');
   await preview.press('Save');
   await preview.capture('viewer-scan-save');
-  await preview.submitSaveSheet('Living room');
+  await saveModel(preview, 'Living room');
   await preview.press('Done');
   await preview.press('Saved', 'tab');
   await preview.capture('viewer-scan-list');

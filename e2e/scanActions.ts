@@ -39,3 +39,10 @@ export async function dragModel({ page }: Preview, deltaX: number, deltaY: numbe
   await page.mouse.move(x + deltaX / 2, y + deltaY / 2, { steps: 8 });
   await page.mouse.up();
 }
+
+/** Submits the open Save sheet. Software GL can stall the page for longer than the toast lasts. */
+export async function saveModel(preview: Preview, name: string): Promise<void> {
+  await preview.fill('Name', name);
+  await preview.press('Save');
+  await preview.page.getByRole('heading', { name }).waitFor();
+}

@@ -4,6 +4,7 @@ import { rotateFloorPoint } from '@/domain/geometry/floorVector';
 import { toRadians } from '@/domain/geometry/scalar';
 import { getDistance, type Vec3 } from '@/domain/geometry/vec3';
 import type { TriangleMesh } from '@/domain/model/triangleMesh';
+import { parseCorners } from '@dev/testing/sampleRooms';
 import { MeshBuilder } from './meshBuilder';
 import { createSeededRandom, type SeededRandom } from './random';
 import {
@@ -34,10 +35,6 @@ export type ScanConditions = {
 const SHADOW_MARGIN_M = 0.1;
 const SESSION_ORIGIN = { x: 1.3, y: 1.4, z: 1.7 };
 
-export function createOutline(coordinates: [number, number][]): FloorPoint[] {
-  return coordinates.map(([x, z]) => ({ x, z }));
-}
-
 function createCorners(
   shape: RoomShape,
   widthM: number,
@@ -47,22 +44,16 @@ function createCorners(
   const cutX = widthM - random.nextUniform(0.8, widthM - 2.4);
   const cutZ = depthM - random.nextUniform(0.6, depthM - 2);
   const slantM = depthM * Math.tan(toRadians(random.nextUniform(10, 20)));
-  const farCorners: Record<RoomShape, [number, number][]> = {
-    rectangular: [[widthM, depthM]],
-    lShaped: [
-      [widthM, cutZ],
-      [cutX, cutZ],
-      [cutX, depthM],
-    ],
-    oblique:
-      random.nextUniform() < 0.5
-        ? [[widthM + slantM, depthM]]
-        : [
-            [widthM, cutZ],
-            [cutX, depthM],
-          ],
+  const obliqueCorners =
+    random.nextUniform() < 0.5
+      ? `${widthM + slantM},${depthM}`
+      : `${widthM},${cutZ} ${cutX},${depthM}`;
+  const farCorners: Record<RoomShape, string> = {
+    rectangular: `${widthM},${depthM}`,
+    lShaped: `${widthM},${cutZ} ${cutX},${cutZ} ${cutX},${depthM}`,
+    oblique: obliqueCorners,
   };
-  return createOutline([[0, 0], [widthM, 0], ...farCorners[shape], [0, depthM]]);
+  return parseCorners(`0,0 ${widthM},0 ${farCorners[shape]} 0,${depthM}`);
 }
 
 /** A wardrobe in a corner, a sofa and a bookcase against walls, and a table. */

@@ -32,10 +32,14 @@ export function createMeshRecorder(session: SimulatedSession): MeshRecorder {
     ),
   );
   let frameCount = 0;
+  let observedPoseKey = '';
 
   return {
     recordFrame() {
       if (!session.isTracking || ++frameCount % FRAMES_PER_OBSERVATION !== 0) return;
+      const poseKey = JSON.stringify(session.roomPose);
+      if (poseKey === observedPoseKey) return;
+      observedPoseKey = poseKey;
       for (const ray of listViewRays(session.roomPose, RAY_COLUMN_COUNT, RAY_ROW_COUNT)) {
         const hit = castRay(session.room, ray);
         if (!hit || hit.distanceM > RANGE_M) continue;

@@ -8,7 +8,7 @@ import { StateMessage } from '@/components/ui/StateMessage';
 import { ModelViewer } from '@/components/viewer/ModelViewer';
 import type { RootScreenProps } from '@/config/routes';
 import { useModelViewer } from '@/hooks/viewer/useModelViewer';
-import { hasModel } from '@/services/scan/loadModel';
+import { hasModel } from '@/services/scan/modelSource';
 
 export function ModelViewerScreen({
   route,
@@ -59,7 +59,11 @@ export function ModelViewerScreen({
         />
       )}
       <SaveSheet flow={saveFlow} />
-      <LeaveConfirmation hasUnsavedWork={viewer.hasUnsavedWork} onDiscard={saveFlow.discard} />
+      <LeaveConfirmation
+        canKeepDraft
+        hasUnsavedWork={viewer.hasUnsavedWork}
+        onDiscard={saveFlow.discard}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ArScreenFrame } from '@/components/ar/ArScreenFrame';
 import { LeaveConfirmation } from '@/components/save/LeaveConfirmation';
-import { ScanControls } from '@/components/scan/ScanControls';
+import { ScanActionBar } from '@/components/scan/ScanActionBar';
 import { ScanMarkers } from '@/components/scan/ScanMarkers';
 import { getScanInstruction, getScanWarning } from '@/components/scan/scanMessages';
 import { ScanPanel } from '@/components/scan/ScanPanel';
@@ -39,7 +39,7 @@ export function ScanScreen({ route }: RootScreenProps<'Scan'>): ReactElement {
           )
         }
         panel={<ScanPanel scan={scan} />}
-        controls={<ScanControls scan={scan} />}
+        controls={<ScanActionBar scan={scan} />}
       />
       <ScanSheets scan={scan} />
       <LeaveConfirmation hasUnsavedWork={scan.hasUnsavedWork} onDiscard={scan.resumeScan} />

@@ -5,6 +5,7 @@ export const MODEL_COLORS = {
   wall: '#EEF2F8',
   door: '#8C9AB0',
   window: '#A9D3FF',
+  furniture: '#5B8FE8',
   scan: '#D9E0EA',
 };
 
@@ -13,6 +14,5 @@ export const STAGE_COLORS = {
   grid: '#2A2A2F',
   edge: '#FFFFFF',
   skyLight: '#FFFFFF',
-  warmSkyLight: '#F2CFA2',
   groundLight: '#93A3BF',
 };

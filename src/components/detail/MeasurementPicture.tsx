@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import type { Measurement } from '@/domain/measurement/measurement';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { hasModel } from '@/services/scan/loadModel';
+import { hasModel } from '@/services/scan/modelSource';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { ScreenshotCard } from './ScreenshotCard';
 

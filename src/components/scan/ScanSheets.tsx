@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import type { ScanState } from '@/hooks/scan/useScan';
-import { ERROR_MESSAGES } from './scanMessages';
+import { SCAN_ERROR_MESSAGES } from './scanMessages';
 
 export function ScanSheets({ scan }: { scan: ScanState }): ReactElement | null {
   const { survey, processing, isInterrupted } = scan;
@@ -19,7 +19,7 @@ export function ScanSheets({ scan }: { scan: ScanState }): ReactElement | null {
   }
   if (processing.kind !== 'failed') return null;
 
-  const { title, message, isSnapshotFault } = ERROR_MESSAGES[processing.error];
+  const { title, message, isSnapshotFault } = SCAN_ERROR_MESSAGES[processing.error];
   if (isInterrupted && processing.error !== 'write_failed') {
     return (
       <ConfirmationSheet

@@ -3,9 +3,9 @@ import type { ScanHint } from '@/domain/scan/scanCoverage';
 import type { ScanState } from '@/hooks/scan/useScan';
 import type { ScanError } from '@/hooks/scan/useScanProcessing';
 
-export const HINT_MESSAGES: Record<ScanHint, string> = {
-  left: 'Turn left, to the walls still missing',
-  right: 'Turn right, to the walls still missing',
+const HINT_MESSAGES: Record<ScanHint, string> = {
+  left: 'Turn left to scan more wall',
+  right: 'Turn right to scan more wall',
   ahead: 'Sweep the wall ahead up and down',
   walk: 'Walk ahead and look round the corner',
   floor: 'Tilt down and sweep the floor',
@@ -20,7 +20,7 @@ type ErrorMessage = {
   isSnapshotFault?: boolean;
 };
 
-export const ERROR_MESSAGES: Record<ScanError, ErrorMessage> = {
+export const SCAN_ERROR_MESSAGES: Record<ScanError, ErrorMessage> = {
   empty: {
     title: 'The scan is empty',
     message: 'Move slowly, within 5 m (16 ft) of the walls and furniture.',

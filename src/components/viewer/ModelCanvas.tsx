@@ -11,6 +11,7 @@ import {
 import { StyleSheet } from 'react-native';
 import type { ArCamera } from '@/domain/ar/arTypes';
 import type { ModelPart } from '@/domain/model/triangleMesh';
+import type { ScreenSize } from '@/domain/overlay/screenOverlay';
 import type { ModelFrame } from '@/domain/viewer/modelFrame';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useServices } from '@/hooks/useServices';
@@ -23,10 +24,11 @@ type Props = {
   parts: ModelPart[];
   frame: ModelFrame;
   camera: ArCamera;
+  size: ScreenSize;
 };
 
-/** Give it a `key` from the viewport's size: the drawing buffer is sized only once. */
-export function ModelCanvas({ ref, parts, frame, camera }: Props): ReactElement {
+/** Give it a `key` from `size`: the drawing buffer is sized only once. */
+export function ModelCanvas({ ref, parts, frame, camera, size }: Props): ReactElement {
   const { glCapture } = useServices();
   // An object, because Android can report the same context again after recreating its surface.
   const [surface, setSurface] = useState<{ gl: ExpoWebGLRenderingContext } | null>(null);
@@ -57,7 +59,7 @@ export function ModelCanvas({ ref, parts, frame, camera }: Props): ReactElement 
     <GLView
       testID="model-canvas"
       onContextCreate={(gl) => setSurface({ gl })}
-      style={[styles.canvas, camera.viewport]}
+      style={[styles.canvas, size]}
     />
   );
 }

@@ -13,9 +13,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { OverlayDrawing } from '@/components/overlay/OverlayDrawing';
 import type { ModelPart } from '@/domain/model/triangleMesh';
-import { projectScene } from '@/domain/overlay/overlayScene';
+import { projectScene, type OverlayScene } from '@/domain/overlay/overlayScene';
 import { buildOverlayShapes } from '@/domain/overlay/overlayShapes';
-import { buildDimensionScene, type ModelFrame } from '@/domain/viewer/modelFrame';
+import type { ScreenOverlay } from '@/domain/overlay/screenOverlay';
+import { buildDimensionScene, buildPictureScene } from '@/domain/viewer/dimensionScene';
+import type { ModelFrame } from '@/domain/viewer/modelFrame';
 import { useUnitFormat } from '@/hooks/storeHooks';
 import { usePalette } from '@/hooks/usePalette';
 import type { ModelStageHandle } from '@/hooks/viewer/useModelViewer';
@@ -52,13 +54,18 @@ export function ModelStage({ ref, parts, frame, header, footer }: Props): ReactE
     [frame, width, height, freeRange],
   );
   const { camera, mode, gesture, showMode } = useOrbitView(stage);
-  const overlay = projectScene(buildDimensionScene(frame, camera), camera);
+  const toOverlay = (scene: OverlayScene): ScreenOverlay => ({
+    ...projectScene(scene, camera),
+    ...stage.viewport,
+  });
+  const overlay = toOverlay(buildDimensionScene(frame, camera));
   const canvasRef = useRef<ModelCanvasHandle>(null);
 
   useImperativeHandle(ref, () => ({
     async captureScreenshot() {
       if (!canvasRef.current) throw new Error('ModelStage has no parts to capture');
-      return { uri: await canvasRef.current.captureImage(), overlay };
+      const uri = await canvasRef.current.captureImage();
+      return { uri, overlay: toOverlay(buildPictureScene(frame, camera)) };
     },
   }));
 
@@ -72,6 +79,7 @@ export function ModelStage({ ref, parts, frame, header, footer }: Props): ReactE
             parts={parts}
             frame={frame}
             camera={camera}
+            size={stage.viewport}
           />
           <OverlayDrawing
             shapes={buildOverlayShapes(overlay, format, stage.freeArea)}

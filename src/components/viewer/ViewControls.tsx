@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { ViewMode } from '@/domain/viewer/orbitView';
+import type { ViewPreset } from '@/domain/viewer/orbitView';
 import { usePalette } from '@/hooks/usePalette';
 import { MIN_TOUCH_SIZE, SPACING_SCALE } from '@/theme/tokens';
 
@@ -11,7 +11,7 @@ const MODE_OPTIONS = [
   { value: 'top', label: 'Top' },
 ] as const;
 
-type Props = { mode: ViewMode; onShowMode: (mode: ViewMode) => void };
+type Props = { mode: ViewPreset; onShowMode: (mode: ViewPreset) => void };
 
 export function ViewControls({ mode, onShowMode }: Props): ReactElement {
   const palette = usePalette();

@@ -8,7 +8,7 @@ import { addVectors } from '@/domain/geometry/vec3';
 import type { ModelPart } from '@/domain/model/triangleMesh';
 import type { ModelFrame } from '@/domain/viewer/modelFrame';
 import { createGlRenderer } from './createGlRenderer';
-import { createModelScene, disposeScene, GRID_RADIUS_RATIO } from './modelScene';
+import { createModelScene, releaseSceneResources, GRID_RADIUS_RATIO } from './modelScene';
 
 export type ModelRenderer = { drawFrame(camera: ArCamera): void; dispose(): void };
 
@@ -33,18 +33,19 @@ export function createModelRenderer(
       glCamera.up.copy(up);
       glCamera.lookAt(x, y, z);
       glCamera.fov = toDegrees(2 * Math.atan(viewport.height / 2 / focalLength));
-      glCamera.aspect = viewport.width / viewport.height;
       // Tight planes make the most of Android's 16-bit depth buffer.
       glCamera.near = Math.max(MIN_NEAR_PLANE_RATIO * bounds.radius, depthM - gridRadiusM);
       glCamera.far = depthM + gridRadiusM;
-      glCamera.updateProjectionMatrix();
+      // The canvas is as wide as the camera's viewport, and continues below it.
+      const canvasHeight = (viewport.width * gl.drawingBufferHeight) / gl.drawingBufferWidth;
+      glCamera.setViewOffset(viewport.width, viewport.height, 0, 0, viewport.width, canvasHeight);
       fog.near = depthM;
       fog.far = depthM + gridRadiusM * 0.7;
       renderer.render(scene, glCamera);
       gl.endFrameEXP();
     },
     dispose() {
-      disposeScene(scene);
+      releaseSceneResources(scene);
       renderer.dispose();
     },
   };

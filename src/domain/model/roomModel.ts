@@ -27,6 +27,10 @@ export function hasCeiling(plan: RoomPlan | null): plan is RoomWithCeiling {
   return plan !== null && plan.ceilingMm !== null && plan.ceilingMm > 0;
 }
 
+export function isOpeningPart({ name }: ModelPart): boolean {
+  return name === PART_NAMES.door || name === PART_NAMES.window;
+}
+
 export function toModelPoint({ x, z }: FloorPoint, heightMm: number): Vec3 {
   return { x: x / MM_PER_METRE, y: heightMm / MM_PER_METRE, z: z / MM_PER_METRE };
 }

@@ -1,4 +1,5 @@
 /** Finds the flat vertical surfaces of a scan with a Hough transform. */
+import { getFloorDotProduct } from '@/domain/geometry/floorVector';
 import { toRadians } from '@/domain/geometry/scalar';
 import type { CooperativeTask } from '@/domain/model/cooperativeTask';
 import { fitLine, getLineDistance, getNormalAngle, type FloorLine } from './floorLine';
@@ -14,6 +15,8 @@ const OFFSET_STEP_M = 0.03;
 const MIN_PEAK_AREA_M2 = 0.05;
 const MIN_LINE_AREA_M2 = 0.1;
 const INLIER_DISTANCE_M = 0.06;
+// Takes the surfels that mix both walls of a corner, and leaves those of a narrow wall beside it.
+const MIN_INLIER_COSINE = 0.6;
 const MAX_ATTEMPTS_PER_LINE = 2;
 const SURFELS_PER_CHUNK = 200;
 const BINS_PER_CHUNK = 50_000;
@@ -98,7 +101,8 @@ export async function detectLines(
     const line = fitLine(remainingSurfels, peak);
     await searchTask.yieldIfDue();
     const isInlier = (surfel: Surfel): boolean =>
-      Math.abs(getLineDistance(surfel, line)) <= INLIER_DISTANCE_M;
+      Math.abs(getLineDistance(surfel, line)) <= INLIER_DISTANCE_M &&
+      Math.abs(getFloorDotProduct(surfel.normal, line.normal)) >= MIN_INLIER_COSINE;
     const inliers = remainingSurfels.filter(isInlier);
     remainingSurfels = remainingSurfels.filter((surfel) => !isInlier(surfel));
     await accumulator.addVotes(inliers, -1, searchTask);

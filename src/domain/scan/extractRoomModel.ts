@@ -6,12 +6,14 @@ import { createCooperativeTask, type CooperativeTask } from '@/domain/model/coop
 import type { TriangleMesh } from '@/domain/model/triangleMesh';
 import { MM_PER_METRE } from '@/domain/units/units';
 import { detectLines, findDominantHeading } from './detectLines';
+import type { FloorLine } from './floorLine';
 import { MAX_COORDINATE_M } from './meshSnapshot';
 import { findBoundaryEdges } from './roomBoundary';
-import { findRoomLevels } from './roomLevels';
+import { findRoomLevels, type RoomLevels } from './roomLevels';
 import { findOuterLoop, fitWalls, hasUnobservedStretch, type WallSegment } from './roomOutline';
-import { isHorizontal, isVertical, sampleSurfels } from './surfels';
+import { isHorizontal, isVertical, sampleSurfels, type Surfel } from './surfels';
 import { collectWallEvidence, type WallEvidence } from './wallEvidence';
+import { findStepLines } from './wallSteps';
 
 export type RoomModelError =
   'empty' | 'oversized' | 'missing_floor' | 'missing_ceiling' | 'missing_wall' | 'too_many_corners';
@@ -22,6 +24,24 @@ export type RoomModelResult =
 // Most furniture, skirting boards and radiators end below this height.
 const MIN_WALL_SAMPLE_HEIGHT_M = 1;
 const MAX_LINE_COUNT = 60;
+
+/** Describes each of `lines`, followed by the shallow steps between them. */
+async function collectEvidence(
+  lines: FloorLine[],
+  wallSurfels: Surfel[],
+  levels: RoomLevels,
+  task: CooperativeTask,
+): Promise<WallEvidence[]> {
+  const evidence: WallEvidence[] = [];
+  const allLines = [...lines];
+  for (let index = 0; index < allLines.length; index++) {
+    const wall = collectWallEvidence(allLines[index], wallSurfels, levels);
+    if (index < lines.length) allLines.push(...findStepLines(wall, evidence, allLines));
+    evidence.push(wall);
+    await task.yieldIfDue();
+  }
+  return evidence;
+}
 
 /** `mesh` is in metres with y up. The corners are millimetres, in the mesh's own x and z. */
 export async function extractRoomModel(
@@ -42,15 +62,8 @@ export async function extractRoomModel(
   const wallSurfels = verticalSurfels.filter(
     ({ y }) => y > levels.floorY + MIN_WALL_SAMPLE_HEIGHT_M && y < levels.ceilingY,
   );
-  const lines = await detectLines(wallSurfels, MAX_LINE_COUNT, task.getStage(0.6, 0.75));
-  const evidence: WallEvidence[] = [];
-  await task
-    .getStage(0.75, 0.8)
-    .runChunks(
-      lines.length,
-      (index) => evidence.push(collectWallEvidence(lines[index], wallSurfels, levels)),
-      1,
-    );
+  const lines = await detectLines(wallSurfels, MAX_LINE_COUNT, task.getStage(0.6, 0.8));
+  const evidence = await collectEvidence(lines, wallSurfels, levels, task);
   const edges = await findBoundaryEdges(
     evidence,
     horizontalSurfels,
@@ -61,7 +74,7 @@ export async function extractRoomModel(
   const segments: WallSegment[] = [];
   for (const { start, end, lineIndex } of findOuterLoop(edges)) {
     if (lineIndex === null) return { error: 'missing_wall' };
-    segments.push({ start, end, line: lines[lineIndex] });
+    segments.push({ start, end, line: evidence[lineIndex].line });
   }
   const headingRad = findDominantHeading(lines);
   const walls = await fitWalls(segments, wallSurfels, headingRad, task.getStage(0.95, 1));

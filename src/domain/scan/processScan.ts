@@ -12,12 +12,11 @@ import { extractRoomModel, type RoomModelError } from './extractRoomModel';
 import { removeFragments } from './removeFragments';
 import { simplifyMesh } from './simplifyMesh';
 import { measureSpaceBox, type SpaceBox } from './spaceBox';
-import { getTotalArea, sampleSurfels } from './surfels';
+import { sampleSurfels } from './surfels';
 
-export const MAX_MODEL_TRIANGLE_COUNT = 100_000;
+const MAX_MODEL_TRIANGLE_COUNT = 100_000;
 
-export type ScanResult =
-  { values: MeasurementValues; modelBytes: Uint8Array } | { error: RoomModelError };
+type ScanResult = { values: MeasurementValues; modelBytes: Uint8Array } | { error: RoomModelError };
 
 /** Moves `positions` in place, so that the box starts at the origin and follows the axes. */
 function alignToBox(
@@ -39,16 +38,12 @@ function alignToBox(
 }
 
 async function processSpace(rawMesh: TriangleMesh, task: CooperativeTask): Promise<ScanResult> {
-  const cleanMesh = await removeFragments(rawMesh, task.getStage(0, 0.25));
-  const surfels = await sampleSurfels(cleanMesh, task.getStage(0.25, 0.6));
+  // Simplifying first bounds the time of every later step.
+  const smallMesh = await simplifyMesh(rawMesh, MAX_MODEL_TRIANGLE_COUNT, task.getStage(0, 0.25));
+  const mesh = await removeFragments(smallMesh, task.getStage(0.25, 0.48));
+  const surfels = await sampleSurfels(mesh, task.getStage(0.48, 0.7));
   if (surfels.length === 0) return { error: 'empty' };
-  const box = await measureSpaceBox(surfels, task.getStage(0.6, 0.7));
-  const mesh = await simplifyMesh(
-    cleanMesh,
-    { areaM2: getTotalArea(surfels), maxTriangleCount: MAX_MODEL_TRIANGLE_COUNT },
-    task.getStage(0.7, 0.88),
-  );
-  if (mesh.indices.length === 0) return { error: 'empty' };
+  const box = await measureSpaceBox(surfels, task.getStage(0.7, 0.88));
   await alignToBox(mesh.positions, box, task.getStage(0.88, 0.9));
   const normals = await computeVertexNormals(mesh, task.getStage(0.9, 0.98));
   const part = { ...mesh, normals, name: 'Scan', color: MODEL_COLORS.scan };

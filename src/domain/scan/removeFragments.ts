@@ -10,7 +10,29 @@ const MAX_FRAGMENT_AREA_M2 = 0.2;
 // Keeps the parts of a small scan, which can all be below the absolute limit.
 const MAX_FRAGMENT_AREA_FRACTION = 0.02;
 
-/** The result shares `mesh.positions`, including vertices that are no longer used. */
+async function removeUnusedVertices(
+  mesh: TriangleMesh,
+  task: CooperativeTask,
+): Promise<TriangleMesh> {
+  const newIndexes = new Int32Array(mesh.positions.length / 3).fill(-1);
+  const positions = new Float32Array(mesh.positions.length);
+  const indices = new Uint32Array(mesh.indices.length);
+  let vertexCount = 0;
+  await task.runChunks(indices.length, (startIndex, endIndex) => {
+    for (let offset = startIndex; offset < endIndex; offset++) {
+      const oldIndex = mesh.indices[offset];
+      if (newIndexes[oldIndex] === -1) {
+        for (let axis = 0; axis < 3; axis++)
+          positions[vertexCount * 3 + axis] = mesh.positions[oldIndex * 3 + axis];
+        newIndexes[oldIndex] = vertexCount++;
+      }
+      indices[offset] = newIndexes[oldIndex];
+    }
+  });
+  return { positions: positions.slice(0, vertexCount * 3), indices };
+}
+
+/** The result has no unused vertices. */
 export async function removeFragments(
   mesh: TriangleMesh,
   task: CooperativeTask,
@@ -50,7 +72,7 @@ export async function removeFragments(
   const limitM2 = Math.min(MAX_FRAGMENT_AREA_M2, totalAreaM2 * MAX_FRAGMENT_AREA_FRACTION);
   const keptIndices = new Uint32Array(indices.length);
   let keptLength = 0;
-  await task.getStage(0.82, 1).runChunks(triangleCount, (startIndex, endIndex) => {
+  await task.getStage(0.82, 0.9).runChunks(triangleCount, (startIndex, endIndex) => {
     for (let offset = startIndex * 3; offset < endIndex * 3; offset += 3) {
       if (pieceAreasM2[roots[clusterIndexes[indices[offset]]]] <= limitM2) continue;
       keptIndices[keptLength++] = indices[offset];
@@ -58,5 +80,6 @@ export async function removeFragments(
       keptIndices[keptLength++] = indices[offset + 2];
     }
   });
-  return { positions, indices: keptIndices.subarray(0, keptLength) };
+  const keptMesh = { positions, indices: keptIndices.subarray(0, keptLength) };
+  return removeUnusedVertices(keptMesh, task.getStage(0.9, 1));
 }

@@ -17,6 +17,7 @@ import {
 import type { CellEdge } from './lineArrangement';
 import type { Surfel } from './surfels';
 import { EVIDENCE_STEP_M, listObservations, measureOccupancy } from './wallEvidence';
+import { MIN_STEP_DEPTH_M } from './wallSteps';
 
 export type WallSegment = { start: FloorPoint; end: FloorPoint; line: FloorLine };
 
@@ -56,10 +57,18 @@ export function findOuterLoop(edges: CellEdge[]): CellEdge[] {
   return outer.loop;
 }
 
+function areParallel(a: WallSegment, b: WallSegment): boolean {
+  return Math.abs(getFloorCrossProduct(a.line.normal, b.line.normal)) < MIN_CORNER_SINE;
+}
+
+/** False for a sliver that a stray line cuts off a corner. */
+function isRealWall(wall: WallSegment, index: number, walls: WallSegment[]): boolean {
+  const isStep = areParallel(walls[(index || walls.length) - 1], walls[(index + 1) % walls.length]);
+  return getLength(wall) >= (isStep ? MIN_STEP_DEPTH_M : MIN_WALL_LENGTH_M);
+}
+
 /** Joins neighbours that meet at less than the minimum corner angle, on the longer one's line. */
 function joinParallelSegments(segments: WallSegment[]): WallSegment[] {
-  const areParallel = (a: WallSegment, b: WallSegment): boolean =>
-    Math.abs(getFloorCrossProduct(a.line.normal, b.line.normal)) < MIN_CORNER_SINE;
   const firstIndex = segments.findIndex(
     (segment, index) => !areParallel(segments[(index || segments.length) - 1], segment),
   );
@@ -100,9 +109,7 @@ export async function fitWalls(
   headingRad: number,
   task: CooperativeTask,
 ): Promise<WallSegment[]> {
-  const walls = joinParallelSegments(
-    joinParallelSegments(segments).filter((wall) => getLength(wall) >= MIN_WALL_LENGTH_M),
-  );
+  const walls = joinParallelSegments(joinParallelSegments(segments).filter(isRealWall));
   const lines: FloorLine[] = [];
   await task.runChunks(
     walls.length,

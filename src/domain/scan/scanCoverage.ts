@@ -20,7 +20,7 @@ export type ScanHint = 'left' | 'right' | 'ahead' | 'walk' | 'floor' | 'ceiling'
 /** Fractions from 0 to 1. */
 export type ScanCoverage = Record<'walls' | 'floor' | 'ceiling' | 'total', number>;
 
-export const LOW_COVERAGE = 0.7;
+export const LOW_COVERAGE = 0.8;
 
 const RAY_COUNT = 36;
 const RAY_STEP_M = MAP_CELL_SIZE_M / 2;
@@ -30,6 +30,7 @@ const OPEN_RAY_STEP_COUNT = 20;
 const VIEWPOINT_COUNT = 12;
 // Furniture hides part of any floor, so this fraction counts as all of it.
 const FULL_SURFACE_FRACTION = 0.85;
+const MIN_KNOWN_FRACTION = 0.25;
 const SUFFICIENT_COVERAGE = { walls: 0.97, floor: 0.85, ceiling: 0.85 };
 const AHEAD_ANGLE_RAD = toRadians(20);
 
@@ -115,9 +116,11 @@ export async function measureCoverage(
   }
   const rays = views.flatMap((view) => view.rays);
   const stepCount = Math.max(1, getSum(rays.map((ray) => ray.stepCount)));
-  const getSurfaceCoverage = (counts: number[]): number =>
-    Math.min(1, getSum(counts) / stepCount / FULL_SURFACE_FRACTION);
   const walls = rays.filter(({ isClosed }) => isClosed).length / rays.length;
+  // The size of the space is unknown until its walls are, so an open one counts for less.
+  const knownFraction = MIN_KNOWN_FRACTION + (1 - MIN_KNOWN_FRACTION) * walls;
+  const getSurfaceCoverage = (counts: number[]): number =>
+    knownFraction * Math.min(1, getSum(counts) / stepCount / FULL_SURFACE_FRACTION);
   const floor = getSurfaceCoverage(rays.map(({ floorCount }) => floorCount));
   const ceiling = getSurfaceCoverage(rays.map(({ ceilingCount }) => ceilingCount));
   const coverage = { walls, floor, ceiling, total: (2 * walls + floor + ceiling) / 4 };

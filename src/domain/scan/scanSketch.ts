@@ -12,7 +12,7 @@ import { MAP_CELL_SIZE_M, type ScanMap } from './scanMap';
 
 const MIN_SPAN_M = 4;
 const MARGIN_M = 0.5;
-const MARKER_DIAMETER = 5;
+const MARKER_DIAMETER = 4;
 
 export type ScanSketch = {
   wallPath: string;

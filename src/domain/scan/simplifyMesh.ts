@@ -1,12 +1,14 @@
 /** Reduces a mesh by vertex clustering, which takes linear time. */
+import { getMagnitude } from '@/domain/geometry/vec3';
 import type { CooperativeTask } from '@/domain/model/cooperativeTask';
-import { getTriangleCount, type TriangleMesh } from '@/domain/model/triangleMesh';
+import { getTriangleCount, readAreaVector, type TriangleMesh } from '@/domain/model/triangleMesh';
 import { clusterVertices, type VertexClusters } from './voxelGrid';
 
 // Joins the duplicate vertices along the borders of the mesh's tiles.
 const WELD_CELL_SIZE_M = 0.005;
-// A flat surface gives two triangles per cell, and noise and slant give more.
-const EXPECTED_TRIANGLES_PER_CELL = 3.5;
+// A flat surface gives two triangles per cell, and a slanted one gives more.
+const EXPECTED_TRIANGLES_PER_CELL = 3;
+const AREA_SAMPLE_COUNT = 1000;
 const MIN_CELL_GROWTH = 1.15;
 
 /** The triangles whose corners lie in three different clusters, as cluster indexes. */
@@ -31,57 +33,53 @@ async function collapseTriangles(
   return keptIndices.slice(0, keptLength);
 }
 
-/** Creates one vertex, at the mean position, for each cluster that `clusterTriangles` uses. */
-async function mergeClusters(
+async function computeClusterMeans(
   positions: Float32Array,
   { clusterIndexes, clusterCount }: VertexClusters,
-  clusterTriangles: Uint32Array,
   task: CooperativeTask,
-): Promise<TriangleMesh> {
-  const vertexIndexes = new Int32Array(clusterCount).fill(-1);
-  const indices = new Uint32Array(clusterTriangles.length);
-  let vertexCount = 0;
-  await task.getStage(0, 0.4).runChunks(indices.length, (startIndex, endIndex) => {
+): Promise<Float32Array> {
+  const means = new Float32Array(clusterCount * 3);
+  const memberCounts = new Uint32Array(clusterCount);
+  await task.runChunks(clusterIndexes.length, (startIndex, endIndex) => {
     for (let index = startIndex; index < endIndex; index++) {
-      const clusterIndex = clusterTriangles[index];
-      if (vertexIndexes[clusterIndex] === -1) vertexIndexes[clusterIndex] = vertexCount++;
-      indices[index] = vertexIndexes[clusterIndex];
-    }
-  });
-
-  const means = new Float32Array(vertexCount * 3);
-  const memberCounts = new Uint32Array(vertexCount);
-  await task.getStage(0.4, 1).runChunks(clusterIndexes.length, (startIndex, endIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
-      const vertexIndex = vertexIndexes[clusterIndexes[index]];
-      if (vertexIndex === -1) continue;
-      const memberCount = ++memberCounts[vertexIndex];
+      const memberCount = ++memberCounts[clusterIndexes[index]];
       for (let axis = 0; axis < 3; axis++) {
-        const offset = vertexIndex * 3 + axis;
+        const offset = clusterIndexes[index] * 3 + axis;
         means[offset] += (positions[index * 3 + axis] - means[offset]) / memberCount;
       }
     }
   });
-  return { positions: means, indices };
+  return means;
 }
 
-/** The result has no unused vertices. `areaM2`, the mesh's surface area, sets the first cell size. */
+function estimateCellSize(mesh: TriangleMesh, maxTriangleCount: number): number {
+  const triangleCount = getTriangleCount(mesh);
+  if (triangleCount <= maxTriangleCount) return WELD_CELL_SIZE_M;
+  const areaVector = { x: 0, y: 0, z: 0 };
+  let areaM2 = 0;
+  for (let index = 0; index < AREA_SAMPLE_COUNT; index++) {
+    readAreaVector(mesh, Math.floor((index * triangleCount) / AREA_SAMPLE_COUNT), areaVector);
+    areaM2 += (getMagnitude(areaVector) * triangleCount) / AREA_SAMPLE_COUNT;
+  }
+  const cellAreaM2 = (EXPECTED_TRIANGLES_PER_CELL * areaM2) / maxTriangleCount;
+  return Math.max(WELD_CELL_SIZE_M, Math.sqrt(cellAreaM2));
+}
+
+/** The result can have unused vertices. */
 export async function simplifyMesh(
   mesh: TriangleMesh,
-  { areaM2, maxTriangleCount }: { areaM2: number; maxTriangleCount: number },
+  maxTriangleCount: number,
   task: CooperativeTask,
 ): Promise<TriangleMesh> {
-  const estimatedSizeM = Math.sqrt((EXPECTED_TRIANGLES_PER_CELL * areaM2) / maxTriangleCount);
-  let cellSizeM =
-    getTriangleCount(mesh) > maxTriangleCount
-      ? Math.max(WELD_CELL_SIZE_M, estimatedSizeM)
-      : WELD_CELL_SIZE_M;
+  let cellSizeM = estimateCellSize(mesh, maxTriangleCount);
   for (;;) {
     const clusters = await clusterVertices(mesh.positions, cellSizeM, task.getStage(0, 0.4));
-    const triangles = await collapseTriangles(mesh.indices, clusters, task.getStage(0.4, 0.7));
-    const excessRatio = triangles.length / 3 / maxTriangleCount;
-    if (excessRatio <= 1)
-      return mergeClusters(mesh.positions, clusters, triangles, task.getStage(0.7, 1));
+    const indices = await collapseTriangles(mesh.indices, clusters, task.getStage(0.4, 0.7));
+    const excessRatio = indices.length / 3 / maxTriangleCount;
+    if (excessRatio <= 1) {
+      const positions = await computeClusterMeans(mesh.positions, clusters, task.getStage(0.7, 1));
+      return { positions, indices };
+    }
     cellSizeM *= Math.max(MIN_CELL_GROWTH, Math.sqrt(excessRatio));
   }
 }

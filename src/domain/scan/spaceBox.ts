@@ -42,24 +42,40 @@ async function measureRange(
   return { minM, sizeM: Math.max(0, measureExtent(surfels, axis) - minM) };
 }
 
-/** The width, along x, is the longer horizontal side. `surfels` must not be empty. */
-export async function measureSpaceBox(surfels: Surfel[], task: CooperativeTask): Promise<SpaceBox> {
-  const lines = await detectLines(surfels.filter(isVertical), HEADING_LINE_COUNT, task);
-  const headingRad = findDominantHeading(lines);
-  const xAxis = { ...rotateFloorPoint({ x: 1, z: 0 }, headingRad), y: 0 };
-  const x = await measureRange(surfels, xAxis, task);
-  const y = await measureRange(surfels, UP, task);
-  const z = await measureRange(surfels, { x: -xAxis.z, y: 0, z: xAxis.x }, task);
-  if (x.sizeM >= z.sizeM)
-    return {
-      headingRad,
-      min: { x: x.minM, y: y.minM, z: z.minM },
-      size: { x: x.sizeM, y: y.sizeM, z: z.sizeM },
-    };
-  // After a further quarter turn, the old z axis is x and the reversed old x axis is z.
+/** The box after turning the axes a further quarter: z becomes x, and x becomes −z. */
+function turnBox({ headingRad, min, size }: SpaceBox): SpaceBox {
   return {
     headingRad: headingRad + Math.PI / 2,
-    min: { x: z.minM, y: y.minM, z: -x.minM - x.sizeM },
-    size: { x: z.sizeM, y: y.sizeM, z: x.sizeM },
+    min: { x: min.z, y: min.y, z: -min.x - size.x },
+    size: { x: size.z, y: size.y, z: size.x },
   };
+}
+
+function getZAxis(headingRad: number): Vec3 {
+  return { ...rotateFloorPoint({ x: 0, z: 1 }, headingRad), y: 0 };
+}
+
+/**
+ * The width, along x, is the longer horizontal side. Most of the upright surface is at the back,
+ * where the viewer looks at it. `surfels` must not be empty.
+ */
+export async function measureSpaceBox(surfels: Surfel[], task: CooperativeTask): Promise<SpaceBox> {
+  const verticalSurfels = surfels.filter(isVertical);
+  await task.yieldIfDue();
+  const lines = await detectLines(verticalSurfels, HEADING_LINE_COUNT, task);
+  const headingRad = findDominantHeading(lines);
+  const x = await measureRange(surfels, getZAxis(headingRad - Math.PI / 2), task);
+  const y = await measureRange(surfels, UP, task);
+  const z = await measureRange(surfels, getZAxis(headingRad), task);
+  const measuredBox = {
+    headingRad,
+    min: { x: x.minM, y: y.minM, z: z.minM },
+    size: { x: x.sizeM, y: y.sizeM, z: z.sizeM },
+  };
+  const box = x.sizeM >= z.sizeM ? measuredBox : turnBox(measuredBox);
+
+  const zAxis = getZAxis(box.headingRad);
+  const middleZ = box.min.z + box.size.z / 2;
+  const frontSurfels = verticalSurfels.filter((surfel) => getDotProduct(surfel, zAxis) > middleZ);
+  return 2 * frontSurfels.length > verticalSurfels.length ? turnBox(turnBox(box)) : box;
 }

@@ -14,6 +14,7 @@ const MIN_BAND_AREA_M2 = 0.02;
 export type Occupancy = { line: FloorLine; bins: Set<number> };
 
 export type WallEvidence = Occupancy & {
+  surfels: Surfel[];
   /** False for the front of a wardrobe. */
   reachesCeiling: boolean;
   /** True when the surface hangs from the ceiling and never comes down to eye level. */
@@ -40,6 +41,7 @@ export function collectWallEvidence(
     getTotalArea(surfels.filter(({ y }) => isInBand(y))) >= MIN_BAND_AREA_M2;
   return {
     ...measureOccupancy(line, surfels),
+    surfels,
     reachesCeiling: hasSurfaceAt((y) => y > ceilingY - TOP_BAND_M),
     isBeam: !hasSurfaceAt((y) => y < ceilingY - BEAM_DEPTH_M),
   };

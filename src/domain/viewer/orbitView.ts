@@ -4,6 +4,7 @@ import { createArCamera, toCameraSpace } from '@/domain/ar/camera';
 import { clampNumber, toRadians } from '@/domain/geometry/scalar';
 import {
   addScaledVector,
+  addVectors,
   getCrossProduct,
   getDistance,
   getMagnitude,
@@ -14,7 +15,7 @@ import {
 import type { ScreenPoint, ScreenRect, ScreenSize } from '@/domain/overlay/screenOverlay';
 import { listFrameVertices, type ModelFrame } from './modelFrame';
 
-export type ViewMode = 'orbit' | 'top';
+export type ViewPreset = 'orbit' | 'top';
 
 /** At `zoom` 1 the model fills the free area. `offset` moves the target from the model's centre. */
 export type OrbitView = { yawRad: number; pitchRad: number; zoom: number; offset: Vec3 };
@@ -24,7 +25,7 @@ export type ViewerStage = { frame: ModelFrame; viewport: ScreenSize; freeArea: S
 
 const ORIGIN = { x: 0, y: 0, z: 0 };
 
-export const VIEW_PRESETS: Record<ViewMode, OrbitView> = {
+export const VIEW_PRESETS: Record<ViewPreset, OrbitView> = {
   orbit: { yawRad: toRadians(32), pitchRad: toRadians(40), zoom: 1, offset: ORIGIN },
   top: { yawRad: 0, pitchRad: toRadians(90), zoom: 1, offset: ORIGIN },
 };
@@ -34,7 +35,8 @@ const ZOOM_RANGE = { min: 0.5, max: 5 };
 const ROTATION_RAD_PER_POINT = toRadians(0.4);
 const FOCAL_LENGTH_TO_WIDTH = 2;
 // Leaves room for the labels on the model's edges.
-const FIT_MARGIN = 30;
+const FIT_MARGIN = 26;
+const MAX_PAN_RADIUS_RATIO = 0.9;
 const MIN_RADIUS_M = 0.05;
 
 export function getFrameSphere(frame: ModelFrame): { center: Vec3; radiusM: number } {
@@ -60,36 +62,40 @@ function createCameraAt(position: Vec3, view: OrbitView, viewport: ScreenSize): 
   return createArCamera({ position, forward, up }, focalLength, viewport);
 }
 
-/** The distance at which the model fits in both presets. It does not change while orbiting. */
-function getFitDistance({ frame, viewport, freeArea }: ViewerStage): number {
-  const { center } = getFrameSphere(frame);
+function getPresetDistance(preset: OrbitView, { frame, viewport, freeArea }: ViewerStage): number {
   const halfWidth = Math.max(FIT_MARGIN, freeArea.width / 2 - FIT_MARGIN);
   const halfHeight = Math.max(FIT_MARGIN, freeArea.height / 2 - FIT_MARGIN);
-  const distancesM = Object.values(VIEW_PRESETS).flatMap((preset) => {
-    const camera = createCameraAt(center, preset, viewport);
-    return listFrameVertices(frame).map((vertex) => {
-      const { x, y, z } = toCameraSpace(vertex, camera);
-      return camera.focalLength * Math.max(Math.abs(x) / halfWidth, Math.abs(y) / halfHeight) - z;
-    });
+  const camera = createCameraAt(getFrameSphere(frame).center, preset, viewport);
+  const distancesM = listFrameVertices(frame).map((vertex) => {
+    const { x, y, z } = toCameraSpace(vertex, camera);
+    return camera.focalLength * Math.max(Math.abs(x) / halfWidth, Math.abs(y) / halfHeight) - z;
   });
   return Math.max(4 * MIN_RADIUS_M, ...distancesM);
 }
 
-/** The target appears at the centre of the free area. */
-export function getOrbitCamera(view: OrbitView, stage: ViewerStage): ArCamera {
-  const { viewport, freeArea } = stage;
-  const target = addScaledVector(getFrameSphere(stage.frame).center, view.offset, 1);
-  const camera = createCameraAt(target, view, viewport);
-  const distanceM = getFitDistance(stage);
-  // Zooming narrows the field of view, so the camera never enters the model.
-  const focalLength = camera.focalLength * view.zoom;
-  const centerShift = freeArea.y + freeArea.height / 2 - viewport.height / 2;
-  const position = addScaledVector(
-    addScaledVector(target, camera.forward, -distanceM),
-    camera.up,
-    (centerShift * distanceM) / focalLength,
+/** The model fits in both presets. The distance ignores the yaw, so turning does not resize it. */
+function getFitDistance({ pitchRad }: OrbitView, stage: ViewerStage): number {
+  const { orbit, top } = VIEW_PRESETS;
+  const topWeight = Math.max(0, (pitchRad - orbit.pitchRad) / (top.pitchRad - orbit.pitchRad));
+  return (
+    (1 - topWeight) * getPresetDistance(orbit, stage) + topWeight * getPresetDistance(top, stage)
   );
-  return { ...camera, position, focalLength };
+}
+
+/**
+ * The camera's viewport starts at the top of the screen and is centred on the free area, where the
+ * target appears. The screen shows more than that viewport below it.
+ */
+export function getOrbitCamera(view: OrbitView, stage: ViewerStage): ArCamera {
+  const { y, height } = stage.freeArea;
+  const target = addVectors(getFrameSphere(stage.frame).center, view.offset);
+  const camera = createCameraAt(target, view, { ...stage.viewport, height: 2 * y + height });
+  return {
+    ...camera,
+    position: addScaledVector(target, camera.forward, -getFitDistance(view, stage)),
+    // Zooming narrows the field of view, so the camera never enters the model.
+    focalLength: camera.focalLength * view.zoom,
+  };
 }
 
 export function rotateView(view: OrbitView, drag: ScreenPoint): OrbitView {
@@ -108,13 +114,14 @@ export function zoomView(view: OrbitView, factor: number): OrbitView {
 /** The model follows the fingers, and the target stays within the model's radius. */
 export function panView(view: OrbitView, drag: ScreenPoint, stage: ViewerStage): OrbitView {
   const { right, up, focalLength } = getOrbitCamera(view, stage);
-  const metresPerPoint = getFitDistance(stage) / focalLength;
+  const metresPerPoint = getFitDistance(view, stage) / focalLength;
   const offset = addScaledVector(
     addScaledVector(view.offset, right, -drag.x * metresPerPoint),
     up,
     drag.y * metresPerPoint,
   );
-  const excessRatio = getMagnitude(offset) / getFrameSphere(stage.frame).radiusM;
+  const maxOffsetM = MAX_PAN_RADIUS_RATIO * getFrameSphere(stage.frame).radiusM;
+  const excessRatio = getMagnitude(offset) / maxOffsetM;
   return { ...view, offset: scaleVector(offset, 1 / Math.max(1, excessRatio)) };
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { createCooperativeTask } from '@/domain/model/cooperativeTask';
 import type { ModelPart } from '@/domain/model/triangleMesh';
 import { useServices } from '@/hooks/useServices';
-import { loadModel, type ModelSource } from '@/services/scan/loadModel';
+import { loadModelParts, type ModelSource } from '@/services/scan/modelSource';
 
 type ModelParts = {
   /** Null while loading and after a failure. */
@@ -20,7 +20,7 @@ export function useModelParts({ roomPlan, scan }: ModelSource): ModelParts {
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    void loadModel({ roomPlan, scan }, fileStore, createCooperativeTask({ signal }))
+    void loadModelParts({ roomPlan, scan }, fileStore, createCooperativeTask({ signal }))
       .catch(() => 'failed' as const)
       .then((result) => !signal.aborted && setOutcome(result));
     return () => controller.abort();

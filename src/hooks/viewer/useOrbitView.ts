@@ -12,7 +12,7 @@ import {
   zoomView,
   type OrbitView,
   type ViewerStage,
-  type ViewMode,
+  type ViewPreset,
 } from '@/domain/viewer/orbitView';
 import { MOTION } from '@/theme/tokens';
 
@@ -20,16 +20,16 @@ const DOUBLE_TAP_ZOOM = 2;
 
 type OrbitViewState = {
   camera: ArCamera;
-  mode: ViewMode;
+  mode: ViewPreset;
   gesture: ComposedGesture;
   /** Moves to the mode's first view, also when the mode is already selected. */
-  showMode: (mode: ViewMode) => void;
+  showMode: (mode: ViewPreset) => void;
 };
 
 /** `stage` must be memoized. */
 export function useOrbitView(stage: ViewerStage): OrbitViewState {
   const reducesMotion = useReducedMotion();
-  const [mode, setMode] = useState<ViewMode>('orbit');
+  const [mode, setMode] = useState<ViewPreset>('orbit');
   const [view, setView] = useState(VIEW_PRESETS.orbit);
   const [transition, setTransition] = useState<{ start: OrbitView; end: OrbitView } | null>(null);
 

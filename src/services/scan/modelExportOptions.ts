@@ -4,7 +4,7 @@ import { encodeGlb } from '@/domain/model/glb';
 import { encodeObj } from '@/domain/model/obj';
 import { encodeUsdz } from '@/domain/model/usdz';
 import type { FileExportOption } from '@/services/export/exportOption';
-import { hasModel, loadModel, type ModelSource } from './loadModel';
+import { hasModel, loadModelParts, type ModelSource } from './modelSource';
 
 const MODEL_FORMATS = [
   { fileType: 'glb', title: 'GLB model', caption: 'For most 3D apps', encode: encodeGlb },
@@ -20,7 +20,7 @@ export function getModelExportOptions(source: ModelSource): FileExportOption[] {
     icon: 'cube-outline',
     async createContent({ fileStore, signal, reportProgress }) {
       const task = createCooperativeTask({ signal, onProgress: reportProgress });
-      return encode(await loadModel(source, fileStore, task.getStage(0, 0)), task);
+      return encode(await loadModelParts(source, fileStore, task.getStage(0, 0)), task);
     },
   }));
 }

@@ -139,7 +139,7 @@ export class ScanRecorder {
     this.checkpoint = result.mesh;
     this.cameraHeights.push(camera.position.y);
     const viewpoint = {
-      cameraPosition: camera.position,
+      pose: camera,
       cameraHeightY: getMean(this.cameraHeights),
     };
     const map = await createScanMap(result.mesh, viewpoint, task);

@@ -5,7 +5,7 @@ import type { ScanState } from '@/hooks/scan/useScan';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { SPACING_SCALE } from '@/theme/tokens';
 
-export function ScanControls({ scan }: { scan: ScanState }): ReactElement {
+export function ScanActionBar({ scan }: { scan: ScanState }): ReactElement {
   const navigation = useRootNavigation();
   const isRunning = scan.processing.kind === 'running';
 

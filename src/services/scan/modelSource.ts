@@ -16,7 +16,7 @@ export function hasModel({ roomPlan, scan }: ModelSource): boolean {
  * A room is always built from its plan, because its stored file shows it as scanned, before any
  * edit. Rejects when the file of a scan is missing or damaged.
  */
-export async function loadModel(
+export async function loadModelParts(
   { roomPlan, scan }: ModelSource,
   fileStore: FileStore,
   task: CooperativeTask,
