@@ -11,7 +11,7 @@ export function ScanActionBar({ scan }: { scan: ScanState }): ReactElement {
 
   function getSecondaryAction(): { label: string; onPress: () => void } {
     if (isRunning) return { label: 'Stop', onPress: scan.resumeScan };
-    if (scan.isInterrupted) return { label: 'Start again', onPress: scan.restartScan };
+    if (scan.isInterrupted) return { label: 'Start again', onPress: scan.requestRestart };
     return { label: 'Cancel', onPress: () => navigation.isFocused() && navigation.goBack() };
   }
 

@@ -1,4 +1,4 @@
-/** The warning before finishing an incomplete scan, and the reason that a scan failed. */
+/** The questions before restarting or finishing early, and the reason that a scan failed. */
 import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import type { ScanState } from '@/hooks/scan/useScan';
@@ -6,7 +6,18 @@ import { SCAN_ERROR_MESSAGES } from './scanMessages';
 
 export function ScanSheets({ scan }: { scan: ScanState }): ReactElement | null {
   const { survey, processing, isInterrupted } = scan;
-  if (scan.isConfirmingFinish) {
+  if (scan.pendingAction === 'restart') {
+    return (
+      <ConfirmationSheet
+        title="Start again?"
+        message="What you scanned before the camera restarted will be lost."
+        actions={[{ label: 'Discard', variant: 'destructive', onPress: scan.restartScan }]}
+        cancelLabel="Keep this scan"
+        onCancel={scan.resumeScan}
+      />
+    );
+  }
+  if (scan.pendingAction === 'finish') {
     return (
       <ConfirmationSheet
         title="Finish with gaps?"

@@ -13,7 +13,8 @@ import { useScanProcessing, type ProcessingStatus } from './useScanProcessing';
 export type ScanState = RecorderState & {
   session: ArSession;
   processing: ProcessingStatus;
-  isConfirmingFinish: boolean;
+  /** The action that waits for the user's confirmation. */
+  pendingAction: 'finish' | 'restart' | null;
   hasUnsavedWork: boolean;
   /** Asks first when the coverage is low. */
   requestFinish: () => void;
@@ -21,6 +22,7 @@ export type ScanState = RecorderState & {
   /** Uses the last copy of the mesh that could be read. */
   finishFromCheckpoint: () => void;
   resumeScan: () => void;
+  requestRestart: () => void;
   restartScan: () => void;
 };
 
@@ -37,7 +39,7 @@ export function useScan(mode: ScanMode): ScanState {
   );
   const state = useSyncExternalStore(recorder.subscribe, recorder.getState);
   const { status, startProcessing, cancelProcessing } = useScanProcessing(mode);
-  const [isConfirmingFinish, setIsConfirmingFinish] = useState(false);
+  const [pendingAction, setPendingAction] = useState<ScanState['pendingAction']>(null);
   const isRecording = status.kind === 'idle';
   const draftId = status.kind === 'done' ? status.draftId : null;
 
@@ -52,20 +54,20 @@ export function useScan(mode: ScanMode): ScanState {
   }
 
   function finishScan(): void {
-    setIsConfirmingFinish(false);
-    if (state.isFull) finishFromCheckpoint();
+    setPendingAction(null);
+    if (state.isFull && state.survey) finishFromCheckpoint();
     else startProcessing((task) => recorder.captureMesh(task));
   }
 
   function requestFinish(): void {
     const canContinue = !state.isInterrupted && !state.isFull;
     if (canContinue && (state.survey?.coverage.total ?? 0) < LOW_COVERAGE)
-      setIsConfirmingFinish(true);
+      setPendingAction('finish');
     else finishScan();
   }
 
   function resumeScan(): void {
-    setIsConfirmingFinish(false);
+    setPendingAction(null);
     cancelProcessing();
   }
 
@@ -73,12 +75,13 @@ export function useScan(mode: ScanMode): ScanState {
     ...state,
     session,
     processing: status,
-    isConfirmingFinish,
+    pendingAction,
     hasUnsavedWork: state.survey !== null && draftId === null,
     requestFinish,
     finishScan,
     finishFromCheckpoint,
     resumeScan,
+    requestRestart: () => setPendingAction('restart'),
     restartScan() {
       resumeScan();
       recorder.restartScan();

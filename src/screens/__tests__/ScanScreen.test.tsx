@@ -105,6 +105,7 @@ test('starts from nothing when asked after the camera restarted', async () => {
   const app = await scanFirstWall();
   await resetOrigin(app);
   await pressButton(app, 'Start again');
+  await pressButton(app, 'Discard');
   expect(getCoveragePercent()).toBe(0);
 });
 
