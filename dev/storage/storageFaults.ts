@@ -1,7 +1,7 @@
 /** Makes the simulated key-value and file stores fail. Both share one sequence of operations. */
 import { createControl, type Control } from '@dev/control';
 
-export type OperationKind = 'read' | 'write';
+type OperationKind = 'read' | 'write';
 
 export type StorageFaults = {
   /** Rejects every operation of this kind. */

@@ -53,7 +53,7 @@ const ROOM_PLAN: RoomPlan = {
   squaring: { measuredCorners: ROOM_CORNERS, isEnabled: true },
 };
 
-export const SAMPLE_PROJECTS = [buildProject()];
+const SAMPLE_PROJECTS = [buildProject()];
 
 export const SAMPLE_MEASUREMENTS: Measurement[] = [
   buildMeasurement(

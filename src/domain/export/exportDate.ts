@@ -1,4 +1,4 @@
-/** Dates in exports are absolute and in local time, because a file is read long after it is made. */
+/** Local dates in ISO 8601 order, for file names and spreadsheets. */
 
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
@@ -14,13 +14,4 @@ export function formatIsoDate(timeMs: number): string {
 export function formatIsoDateTime(timeMs: number): string {
   const date = new Date(timeMs);
   return `${formatIsoDate(timeMs)} ${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
-}
-
-/** "10 Jan 2027" */
-export function formatExportDate(timeMs: number): string {
-  return new Date(timeMs).toLocaleDateString('en-GB', {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
 }

@@ -1,5 +1,6 @@
 /** A measurement with the text that its image, CSV and PDF share. */
 import { TOOL_CATALOGUE } from '@/config/tools';
+import { formatFullDate } from '@/domain/library/formatDate';
 import {
   describeMeasurement,
   getMeasurementToolId,
@@ -7,7 +8,6 @@ import {
 import type { ValueSummary } from '@/domain/measurement/description';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { Project } from '@/domain/measurement/project';
-import { formatExportDate } from './exportDate';
 
 export type ExportItem = ValueSummary & {
   measurement: Measurement;
@@ -27,7 +27,7 @@ export function createExportItem(
   };
 }
 
-/** "Tape · 10 Jan 2027" */
+/** "Tape · Jan 10, 2027", with the date in the regional format. */
 export function formatItemCaption({ toolTitle, measurement }: ExportItem): string {
-  return `${toolTitle} · ${formatExportDate(measurement.createdAt)}`;
+  return `${toolTitle} · ${formatFullDate(measurement.createdAt)}`;
 }

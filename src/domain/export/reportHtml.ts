@@ -1,4 +1,5 @@
 /** The HTML that is printed to the PDF summary. Every piece of text in it is escaped. */
+import { formatFullDate } from '@/domain/library/formatDate';
 import { getRoundingNote } from '@/domain/measurement/describeMeasurement';
 import type { ValueRow } from '@/domain/measurement/description';
 import { createPlanSvg } from '@/domain/room/export/planSvg';
@@ -8,7 +9,6 @@ import {
   formatUncertainty,
 } from '@/domain/units/quantity';
 import type { UnitFormat } from '@/domain/units/units';
-import { formatExportDate } from './exportDate';
 import { formatItemCaption, type ExportItem } from './exportItem';
 import { formatCount } from './formatCount';
 import { formatHeadlineDetail } from './headlineDetail';
@@ -91,7 +91,7 @@ function buildHeading(item: ExportItem, index: number): string {
 
 function buildSubtitle({ title, items, createdAtMs }: Report): string {
   if (items.length !== 1)
-    return `${formatCount(items.length, 'measurement')} · ${formatExportDate(createdAtMs)}`;
+    return `${formatCount(items.length, 'measurement')} · ${formatFullDate(createdAtMs)}`;
   const [item] = items;
   const otherName = title === item.measurement.name ? item.projectName : item.measurement.name;
   return `${otherName === null ? '' : `${formatUserText(otherName)} · `}${formatItemCaption(item)}`;

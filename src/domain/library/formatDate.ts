@@ -10,7 +10,7 @@ function createFormatter(options: Intl.DateTimeFormatOptions): (timeMs: number) 
 }
 
 const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
-const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+export const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
 const formatTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
 
 /** "Today", "Yesterday", or the date, with its year only when that differs from the year of `nowMs`. */

@@ -5,7 +5,7 @@ import type { TransferOptions } from '@/services/backup/byteProgress';
 
 export type TransferProblem = BackupProblem | 'storage';
 
-export type TransferStatus<Result> =
+type TransferStatus<Result> =
   | { kind: 'running'; fraction: number }
   | { kind: 'finished'; result: Result }
   | { kind: 'failed'; problem: TransferProblem };

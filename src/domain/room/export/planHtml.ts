@@ -1,8 +1,8 @@
 /** The HTML that is printed to the scale drawing: the plan, then its walls, openings and quantities. */
-import { formatExportDate } from '@/domain/export/exportDate';
 import { escapeMarkup } from '@/domain/export/markup';
 import { PAGE_SIZES } from '@/domain/export/pageSizes';
 import { REPORT_MARGIN_PT, REPORT_STYLES } from '@/domain/export/reportStyles';
+import { formatFullDate } from '@/domain/library/formatDate';
 import { describeQuantities } from '@/domain/room/describeQuantities';
 import { getLeftOffsetMm, getOpeningNames } from '@/domain/room/openings';
 import { computeQuantities } from '@/domain/room/quantities';
@@ -100,7 +100,7 @@ export function createPlanHtml(
     `Floor ${formatAreaMm2(plan.floorAreaMm2, format)}`,
     `Perimeter ${formatLengthMm(computeQuantities(plan).perimeterMm, format)}`,
     ...(plan.ceilingMm === null ? [] : [`Ceiling ${formatLengthMm(plan.ceilingMm, format)}`]),
-    formatExportDate(createdAtMs),
+    formatFullDate(createdAtMs),
   ];
   return `<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8"><title>${escapeMarkup(name)}</title><style>${REPORT_STYLES}${PLAN_STYLES}</style></head>
