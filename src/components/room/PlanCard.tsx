@@ -19,7 +19,9 @@ import { PlanGraphic } from './PlanGraphic';
 
 const SCREEN_HEIGHT_FRACTION = 0.37;
 const MIN_CANVAS_HEIGHT = 250;
-const BUTTON_ZOOM_FACTOR = 2;
+const BUTTON_ZOOM_FACTOR = 1.5;
+// Above 1, because zooming in and out again leaves a rounding error.
+const MIN_PANNABLE_ZOOM = 1.01;
 const MAX_TAP_DISTANCE = 10;
 
 const VIEW_OPTIONS = [
@@ -37,6 +39,7 @@ export function PlanCard({ plan, state }: Props): ReactElement {
   );
   const { size, onLayout } = useCanvasSize(height);
   const { drawing, viewport, zoom, changePan, changeZoom } = usePlanViewport(plan, size);
+  const isZoomed = zoom > MIN_PANNABLE_ZOOM;
   const labelledWallCount = drawing.labels.filter(({ role }) => role === 'length').length;
 
   const tap = Gesture.Tap()
@@ -55,7 +58,7 @@ export function PlanCard({ plan, state }: Props): ReactElement {
   // While the whole plan is visible, a drag scrolls the page.
   const pan = Gesture.Pan()
     .runOnJS(true)
-    .enabled(zoom > 1)
+    .enabled(isZoomed)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => changePan({ x: changeX, y: changeY }));
 
@@ -83,7 +86,7 @@ export function PlanCard({ plan, state }: Props): ReactElement {
           icon="remove"
           label="Zoom out"
           backgroundColor={fill}
-          isDisabled={zoom === 1}
+          isDisabled={!isZoomed}
           onPress={() => changeZoom(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton

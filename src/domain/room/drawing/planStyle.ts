@@ -5,7 +5,13 @@ import type { ScreenPoint, ScreenSize } from '@/domain/overlay/screenOverlay';
 import type { ColorRole, Palette } from '@/theme/palettes';
 import { SHAPE_ROLES, type LabelRole, type PlanDrawing, type ShapeRole } from './planDrawing';
 
-export type StyledPath = { d: string; fill: string; stroke: string; strokeWidth: number };
+export type StyledPath = {
+  d: string;
+  fill: string;
+  fillOpacity: number;
+  stroke: string;
+  strokeWidth: number;
+};
 
 export type StyledLabel = ScreenSize & {
   text: string;
@@ -17,7 +23,7 @@ export type StyledLabel = ScreenSize & {
   backgroundColor: string | null;
 };
 
-type PathStyle = { fill?: ColorRole; stroke: ColorRole; strokeWidth: number };
+type PathStyle = { fill?: ColorRole; fillOpacity?: number; stroke: ColorRole; strokeWidth: number };
 type LabelStyle = {
   color: ColorRole;
   background?: ColorRole;
@@ -25,7 +31,8 @@ type LabelStyle = {
 };
 
 const PATH_STYLES: Record<ShapeRole, PathStyle> = {
-  floor: { fill: 'page', stroke: 'page', strokeWidth: 0 },
+  // Between the card and the page, so that a magnified floor does not merge with either.
+  floor: { fill: 'page', fillOpacity: 0.6, stroke: 'page', strokeWidth: 0 },
   dimension: { stroke: 'outline', strokeWidth: 0.75 },
   // The stroke hides the seam between two walls.
   wall: { fill: 'text', stroke: 'text', strokeWidth: 0.5 },
@@ -49,12 +56,18 @@ export function stylePlanPaths(
   const formatPoint = ({ x, z }: FloorPoint): string =>
     `${(x / mmPerPoint).toFixed(2)} ${(z / mmPerPoint).toFixed(2)}`;
   return SHAPE_ROLES.map((role) => {
-    const { fill, stroke, strokeWidth } = PATH_STYLES[role];
+    const { fill, fillOpacity = 1, stroke, strokeWidth } = PATH_STYLES[role];
     const d = shapes
       .filter((shape) => shape.role === role)
       .map(({ points, isClosed }) => `M${points.map(formatPoint).join('L')}${isClosed ? 'Z' : ''}`)
       .join('');
-    return { d, fill: fill ? palette[fill] : 'none', stroke: palette[stroke], strokeWidth };
+    return {
+      d,
+      fill: fill ? palette[fill] : 'none',
+      fillOpacity,
+      stroke: palette[stroke],
+      strokeWidth,
+    };
   }).filter(({ d }) => d !== '');
 }
 

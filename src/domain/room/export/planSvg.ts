@@ -20,8 +20,8 @@ function formatNumber(value: number): string {
   return String(Number(value.toFixed(2)));
 }
 
-function serializePath({ d, fill, stroke, strokeWidth }: StyledPath): string {
-  return `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" stroke-linejoin="round"/>`;
+function serializePath({ d, fill, fillOpacity, stroke, strokeWidth }: StyledPath): string {
+  return `<path d="${d}" fill="${fill}" fill-opacity="${fillOpacity}" stroke="${stroke}" stroke-width="${strokeWidth}" stroke-linejoin="round"/>`;
 }
 
 function serializeLabel(label: StyledLabel): string {
