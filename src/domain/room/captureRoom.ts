@@ -50,7 +50,7 @@ export function projectToFloor(
   return position.y - floorY < MIN_WALL_HIT_HEIGHT_M ? position : { ...position, y: floorY };
 }
 
-export function getClosingGapMm(points: PlacedPoint[], position: Vec3): number {
+function getClosingGapMm(points: PlacedPoint[], position: Vec3): number {
   return getFloorDistance(toFloorPoint(points[0].position), toFloorPoint(position));
 }
 

@@ -9,7 +9,7 @@ export type OpeningSize = Pick<WallOpening, 'widthMm' | 'heightMm' | 'sillMm'>;
 /** `field` is the value that the user should change. */
 export type OpeningProblem = { field: 'widthMm' | 'heightMm' | 'offsetMm'; message: string };
 
-export const OPENING_NOUNS: Record<OpeningKind, string> = { door: 'Door', window: 'Window' };
+const OPENING_NOUNS: Record<OpeningKind, string> = { door: 'Door', window: 'Window' };
 
 // Half the step of a length shown in sixteenths of an inch, so that a displayed length always fits.
 const FIT_TOLERANCE_MM = 0.8;
