@@ -11,6 +11,7 @@ import '../../../index';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('@modules/device-hardware', () => jest.requireActual('@dev/testing/deviceHardwareMock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
