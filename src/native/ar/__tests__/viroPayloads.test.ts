@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Euler, MathUtils, Vector3 } from 'three';
 import { toSurfaceHits, toTrackedPlane, toTrackingState } from '../viroPayloads';
 
