@@ -75,8 +75,8 @@ export function useSnappedAim(
   }, [tracker, getTarget, haptics, isAiming]);
 
   async function measurePoint(): Promise<PlacedPoint | null> {
-    const point = await tracker.measureSurfacePoint();
     const frame = tracker.getFrame();
+    const point = await tracker.measureSurfacePoint();
     if (!point || !frame || !isSnapEnabled) return point;
     const snap = findSnapTarget(point.position, frame.camera.position, {
       planes: frame.planes,

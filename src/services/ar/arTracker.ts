@@ -133,29 +133,32 @@ export class ArTracker implements ArSessionListener {
   /** The surface point that the user aimed at before pressing, or null when there is none. */
   async measureSurfacePoint(): Promise<PlacedPoint | null> {
     const pressTimeMs = Date.now();
-    await this.recordAim();
-    return this.createPoint(
-      this.aimHistory.listSurfaceSamples(),
-      pressTimeMs,
-      this.frame?.aim?.normal ?? null,
-    );
+    const pressFrame = this.frame;
+    await this.recordAim(pressTimeMs);
+    // Polling continues while the answer is pending, and the user is already moving to the next point.
+    const samples = this.aimHistory
+      .listSurfaceSamples()
+      .filter(({ timeMs }) => timeMs <= pressTimeMs);
+    return this.createPoint(samples, pressTimeMs, pressFrame, pressFrame?.aim?.normal ?? null);
   }
 
   /** Where the aim before the press meets `plane`, whatever is in front of it or behind it. */
   measurePointOnPlane(plane: Plane): PlacedPoint | null {
-    return this.createPoint(this.aimHistory.listPlaneSamples(plane), Date.now(), plane.normal);
+    const samples = this.aimHistory.listPlaneSamples(plane);
+    return this.createPoint(samples, Date.now(), this.frame, plane.normal);
   }
 
   private createPoint(
     samples: HitSample[],
     pressTimeMs: number,
+    pressFrame: ArFrame | null,
     normal: Vec3 | null,
   ): PlacedPoint | null {
     const estimate = estimatePoint(samples, pressTimeMs);
-    if (!estimate || !this.frame || this.status.phase !== 'tracking') return null;
+    if (!estimate || !pressFrame || this.status.phase !== 'tracking') return null;
     return {
       position: estimate.position,
-      uncertaintyMm: estimate.uncertaintyMm * getIncidencePenalty(this.frame.camera, normal),
+      uncertaintyMm: estimate.uncertaintyMm * getIncidencePenalty(pressFrame.camera, normal),
       normal,
       isSnapped: false,
       originId: this.status.originId,
@@ -167,14 +170,13 @@ export class ArTracker implements ArSessionListener {
     if (this.isPolling || !this.handle || !this.frame) return;
     this.isPolling = true;
     this.focalLength ??= await this.handle.measureFocalLength(this.viewport).catch(() => null);
-    await this.recordAim();
+    await this.recordAim(Date.now());
     this.isPolling = false;
   }
 
-  private async recordAim(): Promise<void> {
+  private async recordAim(timeMs: number): Promise<void> {
     const pose = this.frame?.camera;
     const { originId } = this.status;
-    const timeMs = Date.now();
     const hit = await this.findSurfaceHit({
       x: this.viewport.width / 2,
       y: this.viewport.height / 2,

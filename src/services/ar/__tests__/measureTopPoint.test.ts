@@ -3,26 +3,16 @@ import { createArControls } from '@dev/simulation/arControls';
 import { LANDMARKS } from '@dev/simulation/landmarks';
 import { FIGURE_HEIGHT_M } from '@dev/simulation/livingRoom';
 import { NOISE_PROFILES } from '@dev/simulation/noiseProfiles';
-import { FRAME_INTERVAL_MS, SimulatedSession } from '@dev/simulation/simulatedSession';
-import type { ArSessionHandle } from '../arService';
-import { ArTracker } from '../arTracker';
+import { startTracker } from '@dev/testing/trackerSession';
 import { measureTopPoint } from '../measureTopPoint';
 
-const VIEWPORT = { width: 390, height: 844 };
 const TRIAL_COUNT = 50;
 
 async function measureFigureM(seed: number) {
   const controls = createArControls(createControl({ ...NOISE_PROFILES.typical, scaleError: 0 }));
   controls.seed.set(seed);
   controls.aimAt(LANDMARKS.figureFeet);
-  const tracker = new ArTracker(VIEWPORT);
-  const session = new SimulatedSession(controls, tracker);
-  const handle: Partial<ArSessionHandle> = {
-    hitTest: async (point) => session.hitTest(point, VIEWPORT),
-    measureFocalLength: async () => 600,
-  };
-  tracker.setHandle(handle as ArSessionHandle);
-  setInterval(() => session.advanceFrame(), FRAME_INTERVAL_MS);
+  const { tracker } = startTracker(controls);
 
   await jest.advanceTimersByTimeAsync(1500);
   const base = (await tracker.measureSurfacePoint())!;
