@@ -8,7 +8,7 @@ import type { TransferOptions } from '@/services/backup/byteProgress';
 import { readBackup, type VerifiedBackup } from '@/services/backup/readBackup';
 import type { RecordCollection } from '@/services/storage/recordCollection';
 import { hasNewerVersion } from '@/services/storage/recordFormat';
-import { libraryLoaded } from '@/store/library/librarySlice';
+import { deletionCancelled, libraryLoaded } from '@/store/library/librarySlice';
 import { runLibraryTask } from '@/store/library/loadLibrary';
 import type { AppThunk } from '@/store/storeTypes';
 
@@ -26,6 +26,11 @@ function mergeBackup(backup: VerifiedBackup): AppThunk<Promise<RestoreSummary>> 
     const plan = planRestore(backup, library);
     const unreadableIds = new Set(library.unreadableIds);
     const written: LibraryRecords = { projects: [], measurements: [] };
+
+    // A pending deletion is still in the library, so it would count as kept and then be removed.
+    for (const { measurementId } of library.pendingDeletions)
+      if (backup.measurements.some(({ id }) => id === measurementId))
+        dispatch(deletionCancelled(measurementId));
 
     /** A corrupt record is replaced from the backup, but one from a later version is preserved. */
     async function writeRecord<Item extends { id: string }>(

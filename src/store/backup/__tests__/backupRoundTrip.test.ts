@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
+import { loadLibrary } from '@/store/library/loadLibrary';
+import { scheduleMeasurementDeletion } from '@/store/library/measurementDeletion';
 import { settingsChanged } from '@/store/settingsSlice';
 import {
   createSampleBackup,
@@ -201,4 +203,20 @@ test('a library that exceeds the size limit is refused before anything is writte
   jest.spyOn(storage.fileStore, 'getFileSize').mockResolvedValue(2e9);
 
   await expect(readBackupBytes(storage)).rejects.toMatchObject({ problem: 'tooLarge' });
+});
+
+test('keeps a measurement that is restored during its Undo window', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const storage = await createSampleStorage();
+  const uri = stageBackupFile(storage, await readBackupBytes(storage));
+  const store = await launchStore(storage);
+  await store.dispatch(loadLibrary());
+
+  const deletion = store.dispatch(scheduleMeasurementDeletion('desk'));
+  await store.dispatch(restoreBackup(uri));
+  await jest.runAllTimersAsync();
+  await deletion;
+  jest.useRealTimers();
+
+  expect((await readLibrarySnapshot(storage)).measurements.desk).toBeDefined();
 });
