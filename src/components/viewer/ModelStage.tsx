@@ -1,4 +1,5 @@
 /** The model behind the whole screen, with its dimensions, gestures and view controls. */
+import { useIsFocused } from '@react-navigation/native';
 import {
   useImperativeHandle,
   useMemo,
@@ -38,6 +39,8 @@ type Props = {
 export function ModelStage({ ref, parts, frame, header, footer }: Props): ReactElement {
   const palette = usePalette();
   const format = useUnitFormat();
+  // Android destroys the GL context of a covered screen, and three throws when it is given that one.
+  const isFocused = useIsFocused();
   const { width, height } = useSafeAreaFrame();
   const [freeRange, setFreeRange] = useState({ y: 0, height });
   const stage = useMemo(
@@ -71,7 +74,7 @@ export function ModelStage({ ref, parts, frame, header, footer }: Props): ReactE
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.page }]}>
-      {parts && (
+      {parts && isFocused && (
         <>
           <ModelCanvas
             key={`${width}x${height}`}

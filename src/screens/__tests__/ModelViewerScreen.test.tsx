@@ -56,6 +56,19 @@ test('frees its GL resources when it closes', async () => {
   expect(dispose).toHaveBeenCalledTimes(1);
 });
 
+test('leaves its GL context alone while the plan above it is edited', async () => {
+  const app = await openViewer();
+  await createContext();
+  await pressButton(app, 'Edit plan');
+  createModelRenderer.mockClear();
+
+  await pressButton(app, 'Ceiling');
+  fireEvent.changeText(screen.getByLabelText('Ceiling height'), '3.1 m');
+  await pressButton(app, 'Apply');
+
+  expect(createModelRenderer).not.toHaveBeenCalled();
+});
+
 test('exports a scanned room as it is after an edit of its plan', async () => {
   const app = await openViewer();
   await pressButton(app, 'Edit plan');
