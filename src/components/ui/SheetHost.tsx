@@ -13,6 +13,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 type SheetStack = { sheetIds: string[]; setSheetIds: Dispatch<SetStateAction<string[]>> };
 
@@ -34,11 +35,20 @@ export function useIsSheetCovered(): boolean {
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [sheetIds, setSheetIds] = useState<string[]>([]);
   const stack = useMemo(() => ({ sheetIds, setSheetIds }), [sheetIds]);
+  const navigation = useRootNavigation();
+  const hasOpenSheet = sheetIds.length > 0;
+
+  // The back swipe of iOS would remove the route together with the text typed in its sheet.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !hasOpenSheet }),
+    [navigation, hasOpenSheet],
+  );
+
   return (
     <SheetStackContext value={stack}>
       <PortalProvider>
         {/* Not collapsable: re-parenting the native views would restart an AR session. */}
-        <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.route}>
+        <View aria-hidden={hasOpenSheet} collapsable={false} style={styles.route}>
           {children}
         </View>
       </PortalProvider>

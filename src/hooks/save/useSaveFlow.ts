@@ -2,6 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { useStore } from 'react-redux';
 import type { MeasurementDraft } from '@/domain/measurement/draft';
 import type { MeasurementDetails, MeasurementValues } from '@/domain/measurement/measurement';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
@@ -17,6 +18,7 @@ import {
   type CapturedScreenshot,
 } from '@/store/drafts/draftThunks';
 import { saveDraft } from '@/store/drafts/saveDraft';
+import type { RootState } from '@/store/storeTypes';
 import { toastShown } from '@/store/toastSlice';
 
 type SaveFlowOptions = {
@@ -61,6 +63,7 @@ export function useSaveFlow({
   onSaved,
 }: SaveFlowOptions = {}): SaveFlow {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { haptics, imageCapture } = useServices();
   const openPaywall = usePaywall();
   const [ownDraftId, setOwnDraftId] = useState(randomUUID);
@@ -82,18 +85,29 @@ export function useSaveFlow({
     );
   }, [dispatch, draftId, unsavedValues, savedValues]);
 
+  function getDraftValues(): MeasurementValues | undefined {
+    return selectDraft(store.getState(), draftId)?.values;
+  }
+
+  function removeScreenshot(): void {
+    void dispatch(updateDraft(draftId, { screenshotPath: null, overlay: null }));
+  }
+
   const [openSheet, isOpening] = useExclusiveAction(
     async ({ values, captureScreenshot }: SaveRequest = {}) => {
       if (values) void dispatch(updateDraft(draftId, { values }));
+      const requestedValues = getDraftValues();
       setHasCaptureFailed(false);
       setHasSaveFailed(false);
       try {
         if (captureScreenshot) await dispatch(attachScreenshot(draftId, await captureScreenshot()));
       } catch {
-        void dispatch(updateDraft(draftId, { screenshotPath: null, overlay: null }));
+        removeScreenshot();
         setHasCaptureFailed(true);
       }
-      setIsOpen(true);
+      // The tool stays usable during the capture, and after an Undo the picture shows other values.
+      if (getDraftValues() === requestedValues) setIsOpen(true);
+      else removeScreenshot();
     },
   );
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { buildProject, readStoredMeasurements, storeRecords } from '@dev/testing/records';
 import { advanceTime, createTestServices, renderApp, restartApp } from '@dev/testing/renderApp';
 import { measureDesk, openTab, pressButton, submitSaveSheet } from '@dev/testing/userActions';
@@ -132,4 +133,27 @@ test('offers no draft after a measurement was saved', async () => {
   await restartApp(app);
 
   expect(screen.queryByText('Unsaved measurement')).toBeNull();
+});
+
+test('does not open later by itself when the points were cleared during the screenshot', async () => {
+  const app = await renderApp();
+  await measureDesk(app);
+  const { copyFile } = app.services.fileStore;
+  jest.spyOn(app.services.fileStore, 'copyFile').mockImplementationOnce(async (...uris) => {
+    await new Promise((resolve) => setTimeout(resolve, 2000));
+    return copyFile(...uris);
+  });
+
+  await pressButton(app, 'Save');
+  await pressButton(app, 'Clear');
+  await advanceTime(2000);
+  await pressButton(app, 'Undo');
+
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+test('turns off the back swipe, which would drop the typed text', async () => {
+  await openSaveSheet();
+
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled).toBe(false);
 });
