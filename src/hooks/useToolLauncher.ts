@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import type { ToolId } from '@/config/routes';
 import { TOOL_CATALOGUE } from '@/config/tools';
@@ -17,8 +17,11 @@ type ToolLauncher = {
   closeExplanation: () => void;
 };
 
-/** The only way into a tool's route, so the access rule cannot be bypassed. */
-export function useToolLauncher(): ToolLauncher {
+/**
+ * The only way into a tool's route, so the access rule cannot be bypassed. With `replace`, the tool
+ * takes the position of the calling screen in the stack.
+ */
+export function useToolLauncher(stackAction: 'push' | 'replace' = 'push'): ToolLauncher {
   const navigation = useRootNavigation();
   const openPaywall = usePaywall();
   const capabilities = useAppSelector(selectCapabilities);
@@ -30,8 +33,10 @@ export function useToolLauncher(): ToolLauncher {
   }
 
   function openTool(toolId: ToolId): void {
+    // A second tile can be pressed during the transition, and two AR tools would share their points.
+    if (!navigation.isFocused()) return;
     const { name, params } = TOOL_CATALOGUE[toolId].route;
-    const navigateToTool = (): void => navigation.dispatch(CommonActions.navigate(name, params));
+    const navigateToTool = (): void => navigation.dispatch(StackActions[stackAction](name, params));
     const access = getAccess(toolId);
     if (access === 'available') navigateToTool();
     else if (access === 'locked') openPaywall({ kind: 'tool', toolId }, navigateToTool);

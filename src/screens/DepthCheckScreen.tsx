@@ -4,24 +4,15 @@ import { ProgressMeter } from '@/components/scan/ProgressMeter';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { ThemedText } from '@/components/ui/ThemedText';
-import type { RootScreenProps, ToolId } from '@/config/routes';
-import type { OverlayScene } from '@/domain/overlay/overlayScene';
+import { buildReticleScene } from '@/domain/overlay/reticleScene';
 import { useDepthCheck } from '@/hooks/scan/useDepthCheck';
 import { useToolLauncher } from '@/hooks/useToolLauncher';
 
 const TITLE = 'Depth check';
-const SCENE: OverlayScene = { points: [], segments: [], polygons: [], reticle: 'searching' };
 
-export function DepthCheckScreen({ navigation }: RootScreenProps<'DepthCheck'>): ReactElement {
+export function DepthCheckScreen(): ReactElement {
   const { session, result, fraction, restartCheck } = useDepthCheck();
-  const { openTool } = useToolLauncher();
-
-  /** Leaves first, so that Back from the tool returns to Tools. */
-  function continueTo(toolId: ToolId): void {
-    if (!navigation.isFocused()) return;
-    navigation.goBack();
-    openTool(toolId);
-  }
+  const { openTool } = useToolLauncher('replace');
 
   if (result === null) {
     return (
@@ -29,7 +20,7 @@ export function DepthCheckScreen({ navigation }: RootScreenProps<'DepthCheck'>):
         title={TITLE}
         session={session}
         instruction="Move sideways, a few steps from a wall"
-        buildScene={() => SCENE}
+        buildScene={() => buildReticleScene(null)}
         panel={
           <>
             <ProgressMeter label="Checking this phone" fraction={fraction} isPrimary />
@@ -50,7 +41,7 @@ export function DepthCheckScreen({ navigation }: RootScreenProps<'DepthCheck'>):
           tone="success"
           title="This phone senses depth"
           message="It can run 3D room, which finds your walls and ceiling as you look around."
-          actions={[{ label: 'Open 3D room', onPress: () => continueTo('room3d') }]}
+          actions={[{ label: 'Open 3D room', onPress: () => openTool('room3d') }]}
         />
       ) : (
         <StateMessage
@@ -59,7 +50,7 @@ export function DepthCheckScreen({ navigation }: RootScreenProps<'DepthCheck'>):
           title="Not supported on this device"
           message="This phone reported no depth, so it cannot run 3D room. Room plan works without depth, and shows your room in 3D too."
           actions={[
-            { label: 'Open Room plan', onPress: () => continueTo('roomPlan') },
+            { label: 'Open Room plan', onPress: () => openTool('roomPlan') },
             { label: 'Check again', variant: 'neutral', onPress: restartCheck },
           ]}
         />

@@ -1,8 +1,9 @@
 /** Offers to save a draft that outlived its tool, as after termination. */
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SaveSheet } from '@/components/save/SaveSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { TOOL_CATALOGUE } from '@/config/tools';
@@ -18,6 +19,7 @@ import { SPACING_SCALE } from '@/theme/tokens';
 
 export function UnsavedDraftCard({ draft }: { draft: MeasurementDraft }): ReactElement {
   const saveFlow = useSaveFlow({ draftId: draft.id });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const format = useUnitFormat();
   const tool = TOOL_CATALOGUE[getMeasurementToolId(draft.values)];
   const valueText = formatQuantity(describeMeasurement(draft.values).headline.quantity, format);
@@ -34,12 +36,21 @@ export function UnsavedDraftCard({ draft }: { draft: MeasurementDraft }): ReactE
           label="Discard"
           variant="neutral"
           isCompact
-          onPress={saveFlow.discard}
+          onPress={() => setIsConfirmingDiscard(true)}
           style={styles.action}
         />
         <ActionButton label="Save" isCompact onPress={saveFlow.openSheet} style={styles.action} />
       </View>
       <SaveSheet flow={saveFlow} />
+      {isConfirmingDiscard && (
+        <ConfirmationSheet
+          title="Discard this measurement?"
+          message={`${tool.title} · ${valueText} has not been saved, and cannot be brought back.`}
+          actions={[{ label: 'Discard', variant: 'destructive', onPress: saveFlow.discard }]}
+          cancelLabel="Keep it"
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </SurfaceCard>
   );
 }

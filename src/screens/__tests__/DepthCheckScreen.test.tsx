@@ -24,6 +24,15 @@ test('shows the Paywall to a free user whose phone senses depth', async () => {
   expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
 });
 
+test('continues to 3D room after a purchase on that Paywall', async () => {
+  const app = await startDepthCheck('androidDepth');
+  app.services.purchases.state.set('expired');
+  await advanceTime(0);
+  await pressButton(app, 'Open 3D room');
+  await pressButton(app, /^(Start free trial|Subscribe)$/);
+  expect(await screen.findByRole('progressbar', { name: 'Coverage' })).toBeOnTheScreen();
+});
+
 test('says no after ten seconds of tracking without depth', async () => {
   await startDepthCheck('androidNoDepth');
   await advanceTime(10_500);

@@ -1,6 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { advanceTime, createTestServices, renderApp, restartApp } from '@dev/testing/renderApp';
-import { openArTool, pressButton } from '@dev/testing/userActions';
+import { measureDesk, openArTool, pressButton } from '@dev/testing/userActions';
 
 function renderWithHardware(hardware) {
   const services = createTestServices();
@@ -77,4 +77,25 @@ test('says so when the chosen unit cannot be stored', async () => {
   await app.user.press(screen.getByRole('radio', { name: 'in/ft' }));
 
   expect(await screen.findByText('Could not save your settings')).toBeOnTheScreen();
+});
+
+test('opens one tool when two tiles are pressed together', async () => {
+  await renderApp();
+  const tiles = ['Tape', 'Height'].map((name) => screen.getByRole('button', { name }));
+
+  await act(async () => tiles.forEach((tile) => fireEvent.press(tile)));
+
+  expect(screen.getByRole('heading', { name: 'Tape' })).toBeOnTheScreen();
+});
+
+test('asks before it discards a measurement that was kept for later', async () => {
+  const app = await renderApp();
+  await measureDesk(app);
+  await pressButton(app, 'Back');
+  await pressButton(app, 'Keep for later');
+
+  await pressButton(app, 'Discard');
+  await pressButton(app, 'Keep it');
+
+  expect(screen.getByText('Unsaved measurement')).toBeOnTheScreen();
 });
