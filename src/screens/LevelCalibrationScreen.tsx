@@ -7,17 +7,16 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { DisplayWakeLock } from '@/components/ui/DisplayWakeLock';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StateMessage } from '@/components/ui/StateMessage';
-import type { RootScreenProps } from '@/config/routes';
 import { getPoseName } from '@/domain/level/levelCalibration';
 import { formatAngleDeg } from '@/domain/units/formatting';
 import { useReversalCalibration } from '@/hooks/level/useReversalCalibration';
+import { useGoBack } from '@/hooks/useGoBack';
 import { SPACING_SCALE } from '@/theme/tokens';
 
 const TITLE = 'Improve accuracy';
 
-export function LevelCalibrationScreen({
-  navigation,
-}: RootScreenProps<'LevelCalibration'>): ReactElement {
+export function LevelCalibrationScreen(): ReactElement {
+  const goBack = useGoBack();
   const reversal = useReversalCalibration();
   const { sensor, phase, firstReading, result } = reversal;
 
@@ -32,7 +31,7 @@ export function LevelCalibrationScreen({
           title={`Corrected by ${biasText}`}
           message={`That was this phone’s own error ${getPoseName(result.bias)}, and the levels now remove it. The surface slopes by ${slopeText}.`}
           actions={[
-            { label: 'Done', onPress: () => navigation.isFocused() && navigation.goBack() },
+            { label: 'Done', onPress: goBack },
             { label: 'Correct another position', variant: 'tinted', onPress: reversal.startOver },
           ]}
         />

@@ -7,13 +7,12 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { ModelViewer } from '@/components/viewer/ModelViewer';
 import type { RootScreenProps } from '@/config/routes';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useModelViewer } from '@/hooks/viewer/useModelViewer';
 import { hasModel } from '@/services/scan/modelSource';
 
-export function ModelViewerScreen({
-  route,
-  navigation,
-}: RootScreenProps<'ModelViewer'>): ReactElement {
+export function ModelViewerScreen({ route }: RootScreenProps<'ModelViewer'>): ReactElement {
+  const goBack = useGoBack();
   const viewer = useModelViewer(route.params);
   const { measurement, draft, values, saveFlow } = viewer;
   const { picture, closeSheet } = viewer.viewExport;
@@ -26,7 +25,7 @@ export function ModelViewerScreen({
           tone="muted"
           title="This model is gone"
           message="It was deleted or discarded."
-          actions={[{ label: 'Go back', onPress: navigation.goBack }]}
+          actions={[{ label: 'Go back', onPress: goBack }]}
         />
       </ScreenLayout>
     );

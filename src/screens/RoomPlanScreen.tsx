@@ -13,8 +13,10 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { RootScreenProps } from '@/config/routes';
 import { useRoomPlan } from '@/hooks/room/useRoomPlan';
+import { useGoBack } from '@/hooks/useGoBack';
 
-export function RoomPlanScreen({ route, navigation }: RootScreenProps<'RoomPlan'>): ReactElement {
+export function RoomPlanScreen({ route }: RootScreenProps<'RoomPlan'>): ReactElement {
+  const goBack = useGoBack();
   const state = useRoomPlan(route.params);
   const { plan, measurement, saveFlow, openSheet } = state;
 
@@ -26,7 +28,7 @@ export function RoomPlanScreen({ route, navigation }: RootScreenProps<'RoomPlan'
           tone="muted"
           title="This plan is gone"
           message="It was deleted or discarded."
-          actions={[{ label: 'Go back', onPress: navigation.goBack }]}
+          actions={[{ label: 'Go back', onPress: goBack }]}
         />
       </ScreenLayout>
     );
@@ -47,7 +49,7 @@ export function RoomPlanScreen({ route, navigation }: RootScreenProps<'RoomPlan'
           <ActionButton
             label="Done"
             variant="tinted"
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={goBack}
             style={styles.footerButton}
           />
         ) : (

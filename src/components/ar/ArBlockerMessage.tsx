@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StateMessage } from '@/components/ui/StateMessage';
 import type { ArSession } from '@/hooks/ar/useArSession';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useGoBack } from '@/hooks/useGoBack';
 import { CameraPermissionMessage } from './CameraPermissionMessage';
 
 type Props = { session: ArSession; toolTitle: string };
 
 /** Says why the camera is not running, and what to do about it. */
 export function ArBlockerMessage({ session, toolTitle }: Props): ReactElement | null {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   switch (session.blocker) {
     case 'undetermined':
     case 'denied':
@@ -25,7 +25,7 @@ export function ArBlockerMessage({ session, toolTitle }: Props): ReactElement | 
           tone="muted"
           title="Not supported on this device"
           message={`${toolTitle} needs augmented reality, which this phone does not offer. Ruler and the levels still work.`}
-          actions={[{ label: 'Back to Tools', onPress: navigation.goBack }]}
+          actions={[{ label: 'Back to Tools', onPress: goBack }]}
         />
       );
     case 'timeout':

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import type { ScanState } from '@/hooks/scan/useScan';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useGoBack } from '@/hooks/useGoBack';
 import { SPACING_SCALE } from '@/theme/tokens';
 
 export function ScanActionBar({ scan }: { scan: ScanState }): ReactElement {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const isRunning = scan.processing.kind === 'running';
 
   function getSecondaryAction(): { label: string; onPress: () => void } {
     if (isRunning) return { label: 'Stop', onPress: scan.resumeScan };
     if (scan.isInterrupted) return { label: 'Start again', onPress: scan.requestRestart };
-    return { label: 'Cancel', onPress: () => navigation.isFocused() && navigation.goBack() };
+    return { label: 'Cancel', onPress: goBack };
   }
 
   return (

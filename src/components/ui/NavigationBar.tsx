@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useGoBack } from '@/hooks/useGoBack';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING_SCALE } from '@/theme/tokens';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { IconButton } from './IconButton';
@@ -11,16 +11,12 @@ type Props = { title: string | ReactElement; trailing?: ReactNode };
 
 /** The top bar of a stacked screen: Back, a title and an optional action, below the safe area. */
 export function NavigationBar({ title, trailing }: Props): ReactElement {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { paddingTop: insets.top + SPACING_SCALE.sm }]}>
       <FocusedStatusBar />
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-      />
+      <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       <View style={styles.title}>
         {typeof title === 'string' ? (
           <ThemedText

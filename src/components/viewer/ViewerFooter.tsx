@@ -9,7 +9,7 @@ import type { MeasurementValues } from '@/domain/measurement/measurement';
 import { formatAreaMm2, formatLengthMm } from '@/domain/units/formatting';
 import type { UnitFormat } from '@/domain/units/units';
 import { useUnitFormat } from '@/hooks/storeHooks';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useGoBack } from '@/hooks/useGoBack';
 import type { ModelViewerState } from '@/hooks/viewer/useModelViewer';
 import { MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
@@ -31,7 +31,7 @@ function listFigures({ roomPlan, valuesMm }: MeasurementValues, format: UnitForm
 type Props = { viewer: ModelViewerState; values: MeasurementValues };
 
 export function ViewerFooter({ viewer, values }: Props): ReactElement {
-  const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const format = useUnitFormat();
   const insets = useSafeAreaInsets();
   return (
@@ -69,12 +69,7 @@ export function ViewerFooter({ viewer, values }: Props): ReactElement {
             style={styles.action}
           />
         ) : (
-          <ActionButton
-            label="Done"
-            variant="tinted"
-            onPress={() => navigation.isFocused() && navigation.goBack()}
-            style={styles.action}
-          />
+          <ActionButton label="Done" variant="tinted" onPress={goBack} style={styles.action} />
         )}
       </View>
     </View>

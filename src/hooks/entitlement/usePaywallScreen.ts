@@ -4,6 +4,7 @@ import type { PaywallReason } from '@/config/routes';
 import { listProBenefits, type ProBenefit } from '@/domain/entitlement/paywallContent';
 import type { SubscriptionPlan } from '@/domain/entitlement/subscriptionPlan';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { selectCapabilities } from '@/store/capabilities';
 import { purchaseStatusChanged, selectPurchaseStatus } from '@/store/entitlement/entitlementSlice';
@@ -28,6 +29,7 @@ export type Paywall = BillingActions &
 export function usePaywallScreen(reason: PaywallReason): Paywall {
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
+  const goBack = useGoBack();
   const isFocused = useIsFocused();
   const storePlans = useStorePlans();
   const actions = useBillingActions();
@@ -59,6 +61,6 @@ export function usePaywallScreen(reason: PaywallReason): Paywall {
       storePlans.retry();
       void dispatch(verifyEntitlement());
     },
-    close: () => navigation.isFocused() && navigation.goBack(),
+    close: goBack,
   };
 }

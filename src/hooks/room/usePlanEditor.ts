@@ -1,25 +1,18 @@
 /** Edits the plan of a draft or of a saved measurement. Every edit is stored at once, and can be undone. */
 import { useState } from 'react';
 import type { MeasurementSource } from '@/config/routes';
-import type { MeasurementDraft } from '@/domain/measurement/draft';
-import type { Measurement, MeasurementValues } from '@/domain/measurement/measurement';
+import type { MeasurementValues } from '@/domain/measurement/measurement';
 import { replaceRoomPlan } from '@/domain/room/createRoom';
 import type { PlanEdit } from '@/domain/room/editPlan';
 import type { RoomPlan } from '@/domain/room/roomPlan';
-import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useAppDispatch } from '@/hooks/storeHooks';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { selectDraft } from '@/store/drafts/draftsSlice';
+import { useMeasurementSource, type ResolvedSource } from '@/hooks/useMeasurementSource';
 import { updateDraft } from '@/store/drafts/draftThunks';
-import { selectMeasurement } from '@/store/library/librarySelectors';
 import { updateMeasurement } from '@/store/library/updateMeasurement';
 import { toastShown } from '@/store/toastSlice';
 
-export type PlanEditor = {
-  id: string;
-  measurement: Measurement | undefined;
-  /** Undefined once the plan is saved. */
-  draft: MeasurementDraft | undefined;
-  values: MeasurementValues | undefined;
+export type PlanEditor = ResolvedSource & {
   /** Null when the measurement no longer exists. */
   plan: RoomPlan | null;
   canUndo: boolean;
@@ -32,11 +25,8 @@ export type PlanEditor = {
 
 export function usePlanEditor(source: MeasurementSource): PlanEditor {
   const dispatch = useAppDispatch();
-  // A draft keeps its identifier when it is saved, so the screen follows it into the library.
-  const id = 'draftId' in source ? source.draftId : source.measurementId;
-  const measurement = useAppSelector((state) => selectMeasurement(state, id));
-  const draft = useAppSelector((state) => (measurement ? undefined : selectDraft(state, id)));
-  const values = measurement ?? draft?.values;
+  const resolvedSource = useMeasurementSource(source);
+  const { id, measurement, values } = resolvedSource;
   const plan = values?.roomPlan ?? null;
   const [history, setHistory] = useState<MeasurementValues[]>([]);
 
@@ -71,10 +61,7 @@ export function usePlanEditor(source: MeasurementSource): PlanEditor {
   });
 
   return {
-    id,
-    measurement,
-    draft,
-    values,
+    ...resolvedSource,
     plan,
     canUndo: history.length > 0,
     applyPlan,

@@ -1,11 +1,10 @@
-import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import type { MeasurementSource } from '@/config/routes';
 import type { PlanTarget } from '@/domain/room/drawing/planTarget';
 import type { OpeningKind } from '@/domain/room/openings';
 import type { WallOpening } from '@/domain/room/roomPlan';
 import { useSaveFlow, type SaveFlow } from '@/hooks/save/useSaveFlow';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useCompanionScreen } from '@/hooks/useCompanionScreen';
 import { usePlanEditor, type PlanEditor } from './usePlanEditor';
 
 export type PlanSheet =
@@ -29,21 +28,10 @@ export type RoomPlanState = PlanEditor & {
 };
 
 export function useRoomPlan(source: MeasurementSource): RoomPlanState {
-  const navigation = useRootNavigation();
-  const { key: routeKey } = useRoute();
-  const isAboveViewer = useNavigationState(
-    ({ routes }) =>
-      routes[routes.findIndex(({ key }) => key === routeKey) - 1]?.name === 'ModelViewer',
-  );
+  const { isBeneath: isAboveViewer, open: openViewer } = useCompanionScreen('ModelViewer', source);
   const editor = usePlanEditor(source);
   const { id, draft, plan } = editor;
   const [sheet, setSheet] = useState<PlanSheet | null>(null);
-
-  function openViewer(): void {
-    if (!navigation.isFocused()) return;
-    if (isAboveViewer) navigation.goBack();
-    else navigation.navigate('ModelViewer', draft ? { draftId: id } : { measurementId: id });
-  }
 
   function editTarget(target: PlanTarget): void {
     setSheet(
