@@ -47,7 +47,6 @@ export function useOrbitView(stage: ViewerStage): OrbitViewState {
 
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()
-      .withTestId('model-drag')
       .averageTouches(true)
       .runOnJS(true)
       .onStart(() => setTransition(null))
