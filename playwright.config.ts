@@ -27,6 +27,11 @@ export default defineConfig({
         use: { colorScheme, viewport, deviceScaleFactor: 1.5 },
       })),
     ),
+    {
+      name: 'screens-large-text',
+      testMatch: '*.screens.ts',
+      use: { baseURL: `http://localhost:${port}/?fontScale=2`, deviceScaleFactor: 1.5 },
+    },
   ],
   webServer: {
     command: `npm run dev -- --port ${port}`,

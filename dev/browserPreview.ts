@@ -1,5 +1,6 @@
 /** What the simulator needs only in a browser. */
 import { chooseLocalFile, downloadFile } from './browserFiles';
+import { emulateFontScale } from './browserFontScale';
 import { correctBrowserQuirks } from './browserQuirks';
 import { walkPhone } from './roomView/walking';
 import type { SimulatedServices } from './simulatedServices';
@@ -21,6 +22,9 @@ declare global {
 
 export function setUpBrowserPreview(services: SimulatedServices): void {
   correctBrowserQuirks();
+
+  const fontScale = new URLSearchParams(location.search).get('fontScale');
+  if (fontScale) emulateFontScale(Number(fontScale));
 
   document.addEventListener('keydown', ({ key, target }) => {
     const step = WALK_KEYS[key];

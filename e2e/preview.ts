@@ -3,6 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import type { SimulatedServices } from '@dev/simulatedServices';
 import type { Landmark } from '@dev/simulation/landmarks';
 import { NOISE_PROFILES } from '@dev/simulation/noiseProfiles';
+import { findControlViolations } from './controlAudit';
 
 const DWELL_MS = 1000;
 const TRANSITION_MS = 700;
@@ -19,7 +20,7 @@ export class Preview {
       services.noise.set(${JSON.stringify(NOISE_PROFILES.none)});
       (${configure})(services);
     };`);
-    await this.page.goto('/', { timeout: 200_000 });
+    await this.page.goto('', { timeout: 200_000 });
     await this.page.getByRole('heading').first().waitFor();
   }
 
@@ -63,13 +64,14 @@ export class Preview {
     await this.expectText('Measurement saved');
   }
 
-  /** Writes `screenshots/<theme>-<width>/<name>.png`, without the control panel. */
+  /** Writes `screenshots/<project>/<name>.png`, without the control panel, and audits the controls. */
   async capture(name: string): Promise<void> {
     await this.page.waitForTimeout(TRANSITION_MS);
     await this.page.screenshot({
       path: `${this.screenshotDirectory}/${name}.png`,
       style: '[aria-label="Simulator controls"] { visibility: hidden }',
     });
+    expect.soft(await findControlViolations(this.page), `Controls of ${name}`).toEqual([]);
   }
 }
 
