@@ -9,7 +9,7 @@ const CONTROL_SELECTOR = [
   ...CONTROL_ROLES.map((role) => `[role="${role}"]`),
   'input',
   'textarea',
-  '[tabindex="0"]',
+  '[tabindex="0"]:not([role="presentation"])',
 ].join();
 
 const EXCLUDED_SELECTOR = '[aria-hidden="true"], [aria-label="Simulator controls"]';

@@ -7,6 +7,20 @@ import { findControlViolations } from './controlAudit';
 
 const DWELL_MS = 1000;
 const TRANSITION_MS = 700;
+const DEVELOPMENT_OVERLAY_SELECTOR = '[aria-label="Simulator controls"], .__expo_fast_refresh';
+
+/** Runs in the page. On a busy machine a sheet can still be moving after `TRANSITION_MS`. */
+async function waitUntilHeadingsRest(): Promise<void> {
+  const readPositions = (): string =>
+    [...document.querySelectorAll('[role="heading"]')]
+      .map((heading) => Math.round(heading.getBoundingClientRect().y))
+      .join();
+  for (let restingFrameCount = 0; restingFrameCount < 3;) {
+    const previousPositions = readPositions();
+    await new Promise(requestAnimationFrame);
+    restingFrameCount = readPositions() === previousPositions ? restingFrameCount + 1 : 0;
+  }
+}
 
 export class Preview {
   constructor(
@@ -67,9 +81,10 @@ export class Preview {
   /** Writes `screenshots/<project>/<name>.png`, without the control panel, and audits the controls. */
   async capture(name: string): Promise<void> {
     await this.page.waitForTimeout(TRANSITION_MS);
+    await this.page.evaluate(waitUntilHeadingsRest);
     await this.page.screenshot({
       path: `${this.screenshotDirectory}/${name}.png`,
-      style: '[aria-label="Simulator controls"] { visibility: hidden }',
+      style: `${DEVELOPMENT_OVERLAY_SELECTOR} { visibility: hidden }`,
     });
     expect.soft(await findControlViolations(this.page), `Controls of ${name}`).toEqual([]);
   }
@@ -95,6 +110,8 @@ export const test = base.extend<{ preview: Preview }>({
         problems.push(`Request to ${request.url()}`);
     });
     await emulateSafeArea(page);
+    // Disconnects hot reload, so that saving a file does not disturb a running test.
+    await page.routeWebSocket('**/hot', () => undefined);
     await runTest(
       new Preview(page, `screenshots/${testInfo.project.name.replace('screens-', '')}`),
     );
