@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SheetHost } from '@/components/ui/SheetHost';
 import type { RootParamList } from '@/config/routes';
 import { useEntitlementSync } from '@/hooks/entitlement/useEntitlementSync';
@@ -13,6 +14,7 @@ const Stack = createNativeStackNavigator<RootParamList>();
 export function RootNavigator(): ReactElement {
   const palette = usePalette();
   const baseTheme = palette.isDark ? DarkTheme : DefaultTheme;
+  const reducesMotion = useReducedMotion();
   useEntitlementSync();
 
   return (
@@ -20,7 +22,7 @@ export function RootNavigator(): ReactElement {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: palette.page } }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, animation: reducesMotion ? 'fade' : 'default' }}
         screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ title: 'Truespan' }} />
@@ -96,7 +98,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Paywall"
           getComponent={() => require('@/screens/PaywallScreen').PaywallScreen}
-          options={{ animation: 'slide_from_bottom' }}
+          options={{ animation: reducesMotion ? 'fade' : 'slide_from_bottom' }}
         />
       </Stack.Navigator>
     </NavigationContainer>

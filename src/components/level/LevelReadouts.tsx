@@ -5,6 +5,7 @@ import { AppIcon } from '@/components/ui/AppIcon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { formatSlope } from '@/domain/level/describeLevel';
 import { describeAdjustment } from '@/domain/level/levelIndication';
+import { describeSpokenAdjustment } from '@/domain/level/spokenAdjustment';
 import { formatAngleDeg } from '@/domain/units/formatting';
 import { useReadingValue } from '@/hooks/level/useReadingValue';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -86,7 +87,7 @@ export function AdjustmentReadout({
   const adjustment = useReadingValue(tracker, describeAdjustment);
   const isLevel = useReadingValue(tracker, (reading) => reading.isLevel);
   const color = groundColor ? FIXED_COLORS.white : palette.text;
-  useAnnouncement(adjustment);
+  useAnnouncement(useReadingValue(tracker, describeSpokenAdjustment));
   return (
     <View testID="level-readout" style={[styles.adjustment, { backgroundColor: groundColor }]}>
       <AppIcon name={isLevel ? 'checkmark-circle' : 'arrow-down'} color={color} size={20} />

@@ -10,6 +10,7 @@ import { RULER_STEP_MM } from '@/domain/ruler/rulerMarkers';
 import { formatQuantity } from '@/domain/units/quantity';
 import { getOtherUnitFormat } from '@/domain/units/units';
 import { useUnitFormat } from '@/hooks/storeHooks';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { FineStepper } from './FineStepper';
@@ -30,7 +31,9 @@ export function RulerPanel({ width, lengthMm, scaleSource, onStep, onSave }: Pro
   const navigation = useRootNavigation();
   const format = useUnitFormat();
   const quantity = { kind: 'fineLength', lengthMm } as const;
+  const lengthText = formatQuantity(quantity, format);
   const fontSize = Math.min(width / READING_WIDTH_EMS, MAX_READING_FONT_SIZE);
+  useAnnouncement(lengthText);
   return (
     <>
       <SurfaceCard style={styles.card}>
@@ -41,7 +44,7 @@ export function RulerPanel({ width, lengthMm, scaleSource, onStep, onSave }: Pro
             allowFontScaling={false}
             style={{ fontSize, lineHeight: fontSize * 1.2 }}
           >
-            {formatQuantity(quantity, format)}
+            {lengthText}
           </ThemedText>
           <ThemedText variant="value" color="textMuted" isCentered>
             {formatQuantity(quantity, getOtherUnitFormat(format))}

@@ -23,6 +23,7 @@ import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 import { usePalette } from '@/hooks/usePalette';
 import { CORNER_RADIUS, MOTION, SPACING_SCALE } from '@/theme/tokens';
 import { IconButton } from './IconButton';
+import { SheetHandle } from './SheetHandle';
 import { useIsSheetCovered } from './SheetHost';
 import { ThemedText } from './ThemedText';
 
@@ -83,7 +84,7 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
         keyboardBlurBehavior="restore"
         backdropComponent={renderBackdrop}
         backgroundStyle={[styles.background, { backgroundColor: palette.page }]}
-        handleIndicatorStyle={{ backgroundColor: palette.outline }}
+        handleComponent={SheetHandle}
       >
         <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
           <View
