@@ -22,6 +22,6 @@ test('Ruler without a usable screen size', async ({ preview }) => {
     (metrics) => simulator.display.metrics.set(metrics),
     DISPLAY_PRESETS.androidWithWrongDpi,
   );
-  await preview.press('Try again');
+  await preview.press('Retry');
   await preview.capture('ruler-unknown-size');
 });

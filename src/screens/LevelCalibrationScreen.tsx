@@ -1,6 +1,5 @@
 /** Guides the user through a reversal calibration of one pose. */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ReversalStep } from '@/components/level/ReversalStep';
 import { SensorProblemMessage } from '@/components/level/SensorProblemMessage';
 import { ActionButton } from '@/components/ui/ActionButton';
@@ -11,7 +10,6 @@ import { getPoseName } from '@/domain/level/levelCalibration';
 import { formatAngleDeg } from '@/domain/units/formatting';
 import { useReversalCalibration } from '@/hooks/level/useReversalCalibration';
 import { useGoBack } from '@/hooks/useGoBack';
-import { SPACING_SCALE } from '@/theme/tokens';
 
 const TITLE = 'Improve accuracy';
 
@@ -52,22 +50,12 @@ export function LevelCalibrationScreen(): ReactElement {
     <ScreenLayout
       title={TITLE}
       footer={
-        <View style={styles.actions}>
-          {firstReading && (
-            <ActionButton
-              label="Start over"
-              variant="plain"
-              isCompact
-              onPress={reversal.startOver}
-            />
-          )}
-          <ActionButton
-            label={phase === 'idle' ? readingLabel : 'Measuring'}
-            isBusy={phase !== 'idle'}
-            hasHaptic={false}
-            onPress={reversal.startReading}
-          />
-        </View>
+        <ActionButton
+          label={phase === 'idle' ? readingLabel : 'Measuring'}
+          isBusy={phase !== 'idle'}
+          hasHaptic={false}
+          onPress={reversal.startReading}
+        />
       }
     >
       <ReversalStep reversal={reversal} />
@@ -75,5 +63,3 @@ export function LevelCalibrationScreen(): ReactElement {
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ actions: { flex: 1, gap: SPACING_SCALE.xs } });

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { DetailsCard } from '@/components/detail/DetailsCard';
 import { EditDetailsSheet } from '@/components/detail/EditDetailsSheet';
 import { MeasurementPicture } from '@/components/detail/MeasurementPicture';
@@ -56,14 +55,8 @@ export function MeasurementDetailScreen({
             icon="download-outline"
             variant="tinted"
             onPress={() => setSheet('export')}
-            style={styles.action}
           />
-          <ActionButton
-            label="Share"
-            icon="share-outline"
-            onPress={() => setSheet('share')}
-            style={styles.action}
-          />
+          <ActionButton label="Share" icon="share-outline" onPress={() => setSheet('share')} />
         </>
       }
     >
@@ -85,5 +78,3 @@ export function MeasurementDetailScreen({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ action: { flex: 1 } });

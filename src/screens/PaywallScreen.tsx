@@ -38,7 +38,12 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>): ReactEleme
         isCompact={isCompact}
         onClose={paywall.close}
       />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      {/* The key returns to the top when the pending message replaces the plans. */}
+      <ScrollView
+        key={String(paywall.isPending)}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <BenefitList benefits={paywall.benefits} />
         {!subscription.isPro && subscription.status !== 'none' && (
           <RowGroup>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { PlanActions } from '@/components/room/PlanActions';
 import { PlanCard } from '@/components/room/PlanCard';
 import { PlanDetails } from '@/components/room/PlanDetails';
@@ -46,18 +45,9 @@ export function RoomPlanScreen({ route }: RootScreenProps<'RoomPlan'>): ReactEle
       }
       footer={
         measurement ? (
-          <ActionButton
-            label="Done"
-            variant="tinted"
-            onPress={goBack}
-            style={styles.footerButton}
-          />
+          <ActionButton label="Done" variant="tinted" onPress={goBack} />
         ) : (
-          <ActionButton
-            label="Save to project"
-            onPress={saveFlow.openSheet}
-            style={styles.footerButton}
-          />
+          <ActionButton label="Save to project" onPress={saveFlow.openSheet} />
         )
       }
     >
@@ -76,5 +66,3 @@ export function RoomPlanScreen({ route }: RootScreenProps<'RoomPlan'>): ReactEle
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ footerButton: { flex: 1 } });

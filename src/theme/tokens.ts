@@ -36,7 +36,7 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Upper limits on the system text scale. Text that is already large, or fixed in a bar, grows less. */
-export const MAX_FONT_SCALE = { text: 2, display: 1.3 } as const;
+export const MAX_FONT_SCALE = { text: 2, heading: 1.6, display: 1.3 } as const;
 
 export const BOX_SHADOWS = {
   control: '0px 1px 3px rgba(0, 0, 0, 0.12)',

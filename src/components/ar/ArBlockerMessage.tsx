@@ -35,7 +35,7 @@ export function ArBlockerMessage({ session, toolTitle }: Props): ReactElement | 
           tone="warning"
           title="The camera did not start"
           message="Make sure there is enough light and that no other app is using the camera."
-          actions={[{ label: 'Try again', onPress: session.retryStartup }]}
+          actions={[{ label: 'Retry', onPress: session.retryStartup }]}
         />
       );
     default:

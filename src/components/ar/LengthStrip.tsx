@@ -37,6 +37,7 @@ export function LengthStrip({ noun, lengthsMm }: Props): ReactElement {
             <ThemedText variant="micro" color="textMuted">
               {index + 1}
             </ThemedText>
+            <View style={[styles.divider, { backgroundColor: palette.outline }]} />
             <ThemedText variant="caption">{text}</ThemedText>
           </View>
         );
@@ -47,6 +48,7 @@ export function LengthStrip({ noun, lengthsMm }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { gap: SPACING_SCALE.xs },
+  divider: { width: StyleSheet.hairlineWidth, alignSelf: 'stretch' },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -31,14 +31,14 @@ function HeadlineValue({ row }: { row: ValueRow }): ReactElement {
       valueText={valueText}
       style={[styles.headline, { backgroundColor: palette.card }]}
     >
-      <View style={styles.fill}>
-        <ThemedText variant="label" color="textMuted">
+      <View style={styles.headlineLabel}>
+        <ThemedText variant="label" color="textMuted" style={styles.fill}>
           {row.label}
         </ThemedText>
-        <ThemedText variant="reading">{valueText}</ThemedText>
-        {detailText !== '' && <ThemedText color="textMuted">{detailText}</ThemedText>}
+        <AppIcon name="copy-outline" color={palette.textMuted} size={20} />
       </View>
-      <AppIcon name="copy-outline" color={palette.textMuted} size={20} />
+      <ThemedText variant="reading">{valueText}</ThemedText>
+      {detailText !== '' && <ThemedText color="textMuted">{detailText}</ThemedText>}
     </CopyableValue>
   );
 }
@@ -86,12 +86,8 @@ export function ValueCards({ measurement }: { measurement: Measurement }): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  headline: {
-    flexDirection: 'row',
-    gap: SPACING_SCALE.md,
-    padding: SPACING_SCALE.lg,
-    borderRadius: CORNER_RADIUS.lg,
-  },
+  headlineLabel: { flexDirection: 'row', gap: SPACING_SCALE.md },
+  headline: { padding: SPACING_SCALE.lg, borderRadius: CORNER_RADIUS.lg },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { AppIcon } from '@/components/ui/AppIcon';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { LevelTool } from '@/hooks/level/useLevel';
@@ -60,12 +61,11 @@ export function LevelControls({ level }: Props): ReactElement {
     isDisabled: !level.hasReading,
     isCompact: !isWide,
     hasHaptic: false,
-    style: styles.button,
   } as const;
   return (
     <View style={styles.controls}>
       <CalibrationStatus level={level} />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <ActionButton
           {...buttonProps}
           label="Calibrate"
@@ -80,7 +80,7 @@ export function LevelControls({ level }: Props): ReactElement {
             onPress={() => level.setLocked(!isLocked)}
           />
         </PaletteContext>
-      </View>
+      </ButtonRow>
     </View>
   );
 }
@@ -91,8 +91,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING_SCALE.lg,
     paddingVertical: SPACING_SCALE.md,
   },
-  buttons: { flexDirection: 'row', gap: SPACING_SCALE.md },
-  button: { flex: 1 },
   pill: {
     alignSelf: 'center',
     maxWidth: '100%',

@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ActionButton } from '@/components/ui/ActionButton';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
@@ -108,6 +109,9 @@ export function ReversalStep({ reversal }: { reversal: ReversalCalibration }): R
       </View>
       {(phase === 'turning' || phase === 'sampling') && (
         <TimerBar key={phase} durationMs={PHASE_DURATIONS_MS[phase]} />
+      )}
+      {firstReading && (
+        <ActionButton label="Start over" variant="plain" isCompact onPress={reversal.startOver} />
       )}
     </ScrollContent>
   );

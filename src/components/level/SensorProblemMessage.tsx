@@ -24,7 +24,7 @@ export function SensorProblemMessage({ sensor }: { sensor: MotionSensor }): Reac
       tone="warning"
       title="The motion sensor stopped"
       message="It is not sending readings. If you turned your phone’s sensors off, turn them back on."
-      actions={[{ label: 'Try again', onPress: sensor.restart }]}
+      actions={[{ label: 'Retry', onPress: sensor.restart }]}
     />
   );
 }

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { ProBenefit } from '@/domain/entitlement/paywallContent';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { usePalette } from '@/hooks/usePalette';
-import { MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
+import { SPACING_SCALE } from '@/theme/tokens';
 
 // The longest title is last, and needs the wider column on a 320 pt screen.
 const COLUMN_WIDTHS = ['48%', '52%'] as const;
 
 export function BenefitList({ benefits }: { benefits: ProBenefit[] }): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
-  const isSingleColumn = fontScale > MAX_FONT_SCALE.display;
+  const isSingleColumn = useIsTextLarge();
   return (
     <View role="list" aria-label="Included in PRO" style={styles.list}>
       {benefits.map(({ icon, title }, index) => (

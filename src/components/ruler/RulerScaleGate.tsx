@@ -18,7 +18,7 @@ export function RulerScaleGate({ title, children }: Props): ReactElement {
           tone="warning"
           title="Could not read the screen size"
           message="The ruler needs it to draw a true scale."
-          actions={[{ label: 'Try again', onPress: reload }]}
+          actions={[{ label: 'Retry', onPress: reload }]}
         />
       )}
     </ScreenLayout>

@@ -1,8 +1,9 @@
 /** The Save sheet that every tool shares. */
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ScreenshotStatus } from '@/components/export/AnnotatedScreenshot';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -12,7 +13,6 @@ import type { MeasurementDraft } from '@/domain/measurement/draft';
 import { useDetailsForm } from '@/hooks/save/useDetailsForm';
 import type { SaveFlow } from '@/hooks/save/useSaveFlow';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { SPACING_SCALE } from '@/theme/tokens';
 import { DetailsFields } from './DetailsFields';
 import { DraftSummary } from './DraftSummary';
 import { ScreenshotBackdrop } from './ScreenshotBackdrop';
@@ -77,15 +77,10 @@ function SaveForm({
           detail="Check that your phone has free storage, then try again."
         />
       )}
-      <View style={styles.actions}>
-        <ActionButton label="Cancel" variant="neutral" onPress={onCancel} style={styles.action} />
-        <ActionButton
-          label="Save"
-          isBusy={isSubmitting || flow.isSaving}
-          onPress={submitForm}
-          style={styles.action}
-        />
-      </View>
+      <ButtonRow>
+        <ActionButton label="Cancel" variant="neutral" onPress={onCancel} />
+        <ActionButton label="Save" isBusy={isSubmitting || flow.isSaving} onPress={submitForm} />
+      </ButtonRow>
     </>
   );
 }
@@ -146,8 +141,3 @@ function OpenSaveSheet({ flow, draft }: Props): ReactElement {
 export function SaveSheet({ flow }: { flow: SaveFlow }): ReactElement | null {
   return flow.openDraft && <OpenSaveSheet flow={flow} draft={flow.openDraft} />;
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING_SCALE.md },
-  action: { flex: 1 },
-});

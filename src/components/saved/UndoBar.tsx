@@ -24,7 +24,7 @@ function DeletionNotice({ measurement }: { measurement: Measurement }): ReactEle
       exiting={FadeOut.duration(MOTION.pressOutMs)}
       style={[styles.notice, { backgroundColor: palette.inverse }]}
     >
-      <ThemedText variant="label" color="onInverse" numberOfLines={1} style={styles.message}>
+      <ThemedText variant="label" color="onInverse" numberOfLines={2} style={styles.message}>
         {message}
       </ThemedText>
       <PressableScale
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.md,
     boxShadow: BOX_SHADOWS.floating,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: SPACING_SCALE.xs },
   button: { minHeight: 52, justifyContent: 'center', paddingHorizontal: SPACING_SCALE.lg },
   buttonLabel: { color: FIXED_COLORS.tape },
 });

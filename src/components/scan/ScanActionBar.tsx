@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { ScanState } from '@/hooks/scan/useScan';
 import { useGoBack } from '@/hooks/useGoBack';
 import { SPACING_SCALE } from '@/theme/tokens';
@@ -16,21 +17,19 @@ export function ScanActionBar({ scan }: { scan: ScanState }): ReactElement {
   }
 
   return (
-    <View style={styles.row}>
-      <ActionButton {...getSecondaryAction()} variant="neutral" style={styles.button} />
+    <ButtonRow style={styles.row}>
+      <ActionButton {...getSecondaryAction()} variant="neutral" />
       <ActionButton
         label="Finish"
         icon="checkmark"
         isDisabled={scan.survey === null && !scan.isFull}
         isBusy={isRunning}
         onPress={scan.requestFinish}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING_SCALE.md, paddingHorizontal: SPACING_SCALE.lg },
-  button: { flex: 1 },
+  row: { paddingHorizontal: SPACING_SCALE.lg },
 });

@@ -16,7 +16,7 @@ export function RecoveryMessage({ title, message, onRetry }: Props): ReactElemen
         tone="danger"
         title={title}
         message={message}
-        actions={[{ label: 'Try again', onPress: onRetry }]}
+        actions={[{ label: 'Retry', onPress: onRetry }]}
       />
     </SafeAreaView>
   );

@@ -5,6 +5,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import type { ToolId } from '@/config/routes';
 import { TOOL_CATALOGUE } from '@/config/tools';
 import type { ToolAccess } from '@/domain/entitlement/access';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { MOTION, SPACING_SCALE } from '@/theme/tokens';
 import { ToolTile } from './ToolTile';
 
@@ -24,6 +25,7 @@ export function ToolSection({
   onOpenTool,
 }: Props): ReactElement {
   const visibleToolIds = toolIds.filter((toolId) => getAccess(toolId) !== 'hidden');
+  const cellWidth = useIsTextLarge() ? '100%' : '50%';
   return (
     <Animated.View
       entering={FadeInDown.duration(MOTION.entranceMs).delay(sectionIndex * MOTION.staggerMs)}
@@ -34,7 +36,7 @@ export function ToolSection({
       </ThemedText>
       <View style={styles.grid}>
         {visibleToolIds.map((toolId) => (
-          <View key={toolId} style={styles.cell}>
+          <View key={toolId} style={[styles.cell, { width: cellWidth }]}>
             <ToolTile
               tool={TOOL_CATALOGUE[toolId]}
               access={getAccess(toolId)}
@@ -52,5 +54,5 @@ const HALF_GAP = SPACING_SCALE.md / 2;
 const styles = StyleSheet.create({
   section: { gap: SPACING_SCALE.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
-  cell: { width: '50%', padding: HALF_GAP },
+  cell: { padding: HALF_GAP },
 });

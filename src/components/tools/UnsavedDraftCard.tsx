@@ -1,8 +1,9 @@
 /** Offers to save a draft that outlived its tool, as after termination. */
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SaveSheet } from '@/components/save/SaveSheet';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
@@ -31,16 +32,15 @@ export function UnsavedDraftCard({ draft }: { draft: MeasurementDraft }): ReactE
         title="Unsaved measurement"
         caption={`${tool.title} · ${valueText}`}
       />
-      <View style={styles.actions}>
+      <ButtonRow>
         <ActionButton
           label="Discard"
           variant="neutral"
           isCompact
           onPress={() => setIsConfirmingDiscard(true)}
-          style={styles.action}
         />
-        <ActionButton label="Save" isCompact onPress={saveFlow.openSheet} style={styles.action} />
-      </View>
+        <ActionButton label="Save" isCompact onPress={saveFlow.openSheet} />
+      </ButtonRow>
       <SaveSheet flow={saveFlow} />
       {isConfirmingDiscard && (
         <ConfirmationSheet
@@ -57,6 +57,4 @@ export function UnsavedDraftCard({ draft }: { draft: MeasurementDraft }): ReactE
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING_SCALE.xs },
-  actions: { flexDirection: 'row', gap: SPACING_SCALE.sm },
-  action: { flex: 1 },
 });

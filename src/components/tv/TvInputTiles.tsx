@@ -10,7 +10,7 @@ import { formatLengthMm, formatUncertaintyMm } from '@/domain/units/formatting';
 import { useUnitFormat } from '@/hooks/storeHooks';
 import type { TvSizeTool } from '@/hooks/tv/useTvSize';
 import { usePalette } from '@/hooks/usePalette';
-import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
+import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
 const INPUT_TEXTS: Record<keyof TvInputs, { title: string; fieldLabel: string }> = {
   wallWidth: { title: 'Wall width', fieldLabel: 'Space for the TV, from end to end' },
@@ -30,7 +30,11 @@ function InputTile({ title, length, onPress }: TileProps): ReactElement {
       onPress={onPress}
       style={[styles.tile, { backgroundColor: palette.fill }]}
     >
-      <ThemedText variant="caption" color="textMuted">
+      <ThemedText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+      >
         {title}
       </ThemedText>
       <View style={styles.valueRow}>
@@ -38,7 +42,11 @@ function InputTile({ title, length, onPress }: TileProps): ReactElement {
           {valueText}
         </ThemedText>
         {uncertaintyMm !== null && (
-          <ThemedText variant="micro" color="textMuted">
+          <ThemedText
+            variant="micro"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+          >
             {formatUncertaintyMm(uncertaintyMm, format)}
           </ThemedText>
         )}

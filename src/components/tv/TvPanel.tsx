@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { TvSizeTool } from '@/hooks/tv/useTvSize';
+import { MAX_FONT_SCALE } from '@/theme/tokens';
 import { TvInputTiles } from './TvInputTiles';
 import { TvSizeChips } from './TvSizeChips';
 import { TvSizeReadout } from './TvSizeReadout';
@@ -18,7 +19,11 @@ export function TvPanel({ tv }: { tv: TvSizeTool }): ReactElement {
       ) : (
         <View>
           <ThemedText variant="heading">Find your size</ThemedText>
-          <ThemedText variant="caption" color="textMuted">
+          <ThemedText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+          >
             Two lengths decide which TV suits the room
           </ThemedText>
         </View>

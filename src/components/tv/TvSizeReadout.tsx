@@ -12,7 +12,7 @@ import type { TvChoice } from '@/hooks/tv/useTvSelection';
 import type { TvSizeTool } from '@/hooks/tv/useTvSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
-import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
+import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
 type Props = { tv: TvSizeTool; choice: TvChoice };
 
@@ -23,12 +23,20 @@ function SizeFacts({ tv, choice: { size, recommendation, inputs } }: Props): Rea
   const angleDeg = getViewingAngleDeg(size.widthMm, inputs.viewingDistance.lengthMm);
   return (
     <View accessible>
-      <ThemedText variant="caption" color="textMuted">
+      <ThemedText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+      >
         Recommended {formatDiagonalIn(recommendation.diagonalIn)}
         {recommendation.isCapped && ', limited by the wall'} · this size fills{' '}
         {formatDecimal(angleDeg, 0)}° of your view
       </ThemedText>
-      <ThemedText variant="caption" color="textMuted">
+      <ThemedText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+      >
         {formatLengthMm(size.widthMm, format)} × {formatLengthMm(size.heightMm, format)}
         {centerHeightMm !== null && ` · centre ${formatLengthMm(centerHeightMm, format)} high`}
       </ThemedText>

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { IconName } from '@/config/icons';
 import { usePalette } from '@/hooks/usePalette';
 import type { ColorRole } from '@/theme/palettes';
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, SPACING_SCALE } from '@/theme/tokens';
 import { AppIcon } from './AppIcon';
+import { RowButtonStyleContext } from './ButtonRow';
 import { PressableScale } from './PressableScale';
 import { ThemedText } from './ThemedText';
 
@@ -44,6 +45,7 @@ export function ActionButton({
   style,
 }: Props): ReactElement {
   const palette = usePalette();
+  const rowStyle = use(RowButtonStyleContext);
   const { background, foreground } = VARIANT_COLORS[variant];
   return (
     <PressableScale
@@ -54,6 +56,7 @@ export function ActionButton({
       onPress={() => !isBusy && onPress()}
       style={[
         styles.button,
+        rowStyle,
         isCompact && styles.compact,
         background && { backgroundColor: palette[background] },
         style,

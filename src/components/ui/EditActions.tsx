@@ -1,9 +1,8 @@
 /** The Cancel and submit buttons of an `EditSheet`, with the message for a failed write. */
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { SPACING_SCALE } from '@/theme/tokens';
 import { ActionButton } from './ActionButton';
+import { ButtonRow } from './ButtonRow';
 import type { EditControls } from './EditSheet';
 import { StatusBanner } from './StatusBanner';
 
@@ -38,25 +37,10 @@ export function EditActions({
           detail="Check that your phone has free storage, then try again."
         />
       )}
-      <View style={styles.buttons}>
-        <ActionButton
-          label="Cancel"
-          variant="neutral"
-          onPress={requestClose}
-          style={styles.button}
-        />
-        <ActionButton
-          label={submitLabel}
-          isBusy={isSubmitting}
-          onPress={submitForm}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow>
+        <ActionButton label="Cancel" variant="neutral" onPress={requestClose} />
+        <ActionButton label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING_SCALE.md },
-  button: { flex: 1 },
-});

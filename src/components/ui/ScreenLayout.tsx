@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { SPACING_SCALE } from '@/theme/tokens';
+import { ButtonRow } from './ButtonRow';
 import { NavigationBar } from './NavigationBar';
 
 type Props = {
   title: string | ReactElement;
   trailing?: ReactNode;
-  /** A row pinned above the home indicator. Give each button `flex: 1`. */
+  /** Buttons pinned above the home indicator. */
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -21,17 +22,12 @@ export function ScreenLayout({ title, trailing, footer, children }: Props): Reac
     <View style={[styles.fill, { backgroundColor: palette.page, paddingBottom: insets.bottom }]}>
       <NavigationBar title={title} trailing={trailing} />
       <View style={styles.fill}>{children}</View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: {
-    flexDirection: 'row',
-    gap: SPACING_SCALE.md,
-    paddingHorizontal: SPACING_SCALE.lg,
-    paddingVertical: SPACING_SCALE.md,
-  },
+  footer: { paddingHorizontal: SPACING_SCALE.lg, paddingVertical: SPACING_SCALE.md },
 });

@@ -4,7 +4,11 @@ import { usePalette } from '@/hooks/usePalette';
 import type { ColorRole } from '@/theme/palettes';
 import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/theme/tokens';
 
-const DISPLAY_FONT_SIZE = 28;
+/** Larger text grows less, so that the variants keep their order of size. */
+function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= TEXT_STYLES.title.fontSize) return MAX_FONT_SCALE.display;
+  return fontSize >= TEXT_STYLES.heading.fontSize ? MAX_FONT_SCALE.heading : MAX_FONT_SCALE.text;
+}
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorRole; isCentered?: boolean };
 
@@ -19,9 +23,7 @@ export function ThemedText({
   const textStyle = TEXT_STYLES[variant];
   return (
     <Text
-      maxFontSizeMultiplier={
-        textStyle.fontSize >= DISPLAY_FONT_SIZE ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.text
-      }
+      maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
       style={[textStyle, { color: palette[color] }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

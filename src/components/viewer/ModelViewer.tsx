@@ -29,7 +29,7 @@ export function ModelViewer({ title, viewer, values }: Props): ReactElement {
           tone="warning"
           title="Could not open the model"
           message="Its file is missing or damaged. The measured sizes are still saved."
-          actions={[{ label: 'Try again', onPress: retryLoading }]}
+          actions={[{ label: 'Retry', onPress: retryLoading }]}
         />
       </ScreenLayout>
     );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { MeasurementValues } from '@/domain/measurement/measurement';
@@ -52,26 +53,20 @@ export function ViewerFooter({ viewer, values }: Props): ReactElement {
           </View>
         ))}
       </SurfaceCard>
-      <View style={styles.actions}>
+      <ButtonRow>
         {values.roomPlan && (
-          <ActionButton
-            label="Edit plan"
-            variant="neutral"
-            onPress={viewer.openPlan}
-            style={styles.action}
-          />
+          <ActionButton label="Edit plan" variant="neutral" onPress={viewer.openPlan} />
         )}
         {viewer.draft ? (
           <ActionButton
             label="Save"
             isBusy={viewer.saveFlow.isOpening}
             onPress={viewer.openSaveSheet}
-            style={styles.action}
           />
         ) : (
-          <ActionButton label="Done" variant="tinted" onPress={goBack} style={styles.action} />
+          <ActionButton label="Done" variant="tinted" onPress={goBack} />
         )}
-      </View>
+      </ButtonRow>
     </View>
   );
 }
@@ -85,6 +80,4 @@ const styles = StyleSheet.create({
     padding: SPACING_SCALE.md,
   },
   figure: { flexGrow: 1, alignItems: 'center' },
-  actions: { flexDirection: 'row', gap: SPACING_SCALE.md },
-  action: { flex: 1 },
 });

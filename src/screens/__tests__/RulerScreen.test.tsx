@@ -92,7 +92,7 @@ test('reads the display again after a failure', async () => {
   const app = await renderRuler(services);
 
   services.display.metrics.set(DISPLAY_PRESETS.iPhone);
-  await pressButton(app, 'Try again');
+  await pressButton(app, 'Retry');
 
   expect(screen.getByText('5.0 cm')).toBeOnTheScreen();
 });

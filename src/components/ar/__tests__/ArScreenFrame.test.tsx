@@ -63,7 +63,7 @@ test('recovers from a start-up timeout with Try again', async () => {
   await advanceTime(20_000);
   app.services.ar.controls.condition.set('normal');
 
-  await pressButton(app, 'Try again');
+  await pressButton(app, 'Retry');
   await advanceTime(1000);
 
   expect(screen.getByRole('button', { name: 'Add point' })).toBeEnabled();

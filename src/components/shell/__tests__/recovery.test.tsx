@@ -8,7 +8,7 @@ test('starts after Try again when the first read of storage failed', async () =>
   const app = await renderApp(services);
   services.storageFaults.failingKind.set('none');
 
-  await pressButton(app, 'Try again');
+  await pressButton(app, 'Retry');
 
   expect(screen.getByRole('heading', { name: 'Truespan' })).toBeOnTheScreen();
 });
@@ -22,7 +22,7 @@ test('returns to Tools after a screen throws while rendering', async () => {
   const app = await renderApp(services);
   await pressButton(app, 'Tape');
 
-  await pressButton(app, 'Try again');
+  await pressButton(app, 'Retry');
 
   expect(screen.getByRole('heading', { name: 'Truespan' })).toBeOnTheScreen();
 });
