@@ -6,6 +6,7 @@ import { createCancelControl } from '@/components/ar/pointControls';
 import { TvInputSheet } from '@/components/tv/TvInputTiles';
 import { TvDragLayer, TvMoveBar } from '@/components/tv/TvMoveControls';
 import { TvPanel } from '@/components/tv/TvPanel';
+import { TvSizeReadout } from '@/components/tv/TvSizeReadout';
 import {
   createPlainWallControl,
   getWallStepLayout,
@@ -49,6 +50,7 @@ function getSizeLayout(tv: TvSizeTool): ArStepLayout {
     confirmation: tv.confirmation,
     warning: tv.warning,
     buildScene: mountControls.buildScene,
+    panelHeader: selection.choice && <TvSizeReadout tv={tv} choice={selection.choice} />,
     panel: <TvPanel tv={tv} />,
   };
   // The control bar gives way to the sizes once there is nothing left to place.

@@ -21,6 +21,8 @@ const RETICLE_CLEARANCE = 28;
 export type ArCameraLayoutProps = ArHintProps & {
   title: string;
   buildScene: (frame: ArFrame) => OverlayScene;
+  /** Pinned to the top of the panel. */
+  panelHeader?: ReactNode;
   /** The bottom panel's content. It scrolls when it does not fit below the reticle. */
   panel: ReactNode;
   /** Pinned to the bottom of the panel. */
@@ -35,6 +37,7 @@ export type ArCameraLayoutProps = ArHintProps & {
 export function ArCameraLayout({
   title,
   buildScene,
+  panelHeader,
   panel,
   controls,
   gestureLayer,
@@ -97,7 +100,12 @@ export function ArCameraLayout({
             },
           ]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panelContent}>
+          {panelHeader && <View style={styles.panelContent}>{panelHeader}</View>}
+          <ScrollView
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.panelContent}
+          >
             {panel}
           </ScrollView>
           {controls}

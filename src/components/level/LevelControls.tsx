@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { LevelTool } from '@/hooks/level/useLevel';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { PaletteContext, usePalette } from '@/hooks/usePalette';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { ACTIVE_TOGGLE_PALETTE } from '@/theme/levelColors';
@@ -53,9 +54,12 @@ function CalibrationStatus({ level: { zeroedPoses, resetOffsets } }: Props): Rea
 
 export function LevelControls({ level }: Props): ReactElement {
   const palette = usePalette();
-  const isWide = useSafeAreaFrame().width >= MIN_WIDE_SCREEN_WIDTH;
+  const isTextLarge = useIsTextLarge();
+  const isWide = useSafeAreaFrame().width >= MIN_WIDE_SCREEN_WIDTH && !isTextLarge;
   const { isLocked } = level;
   const lockIcon = isLocked ? 'lock-closed' : 'lock-open-outline';
+  // A label that wraps the row would move the instrument on every press.
+  const lockLabel = isTextLarge ? 'Lock' : 'Lock reading';
   const buttonProps = {
     variant: 'neutral',
     isDisabled: !level.hasReading,
@@ -75,8 +79,8 @@ export function LevelControls({ level }: Props): ReactElement {
         <PaletteContext value={isLocked ? ACTIVE_TOGGLE_PALETTE : palette}>
           <ActionButton
             {...buttonProps}
-            label={isLocked ? 'Unlock' : 'Lock reading'}
-            icon={isWide || isLocked ? lockIcon : undefined}
+            label={isLocked ? 'Unlock' : lockLabel}
+            icon={isWide || (isLocked && !isTextLarge) ? lockIcon : undefined}
             onPress={() => level.setLocked(!isLocked)}
           />
         </PaletteContext>

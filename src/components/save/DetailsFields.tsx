@@ -10,7 +10,7 @@ export function DetailsFields({ form }: { form: DetailsForm }): ReactElement {
     <>
       <TextField
         label="Name"
-        placeholder="What did you measure?"
+        placeholder="For example, Desk"
         value={details.name}
         onChangeText={(name) => changeDetails({ name })}
         error={errors.name}

@@ -5,7 +5,7 @@ import type { TvSizeTool } from '@/hooks/tv/useTvSize';
 import { MAX_FONT_SCALE } from '@/theme/tokens';
 import { TvInputTiles } from './TvInputTiles';
 import { TvSizeChips } from './TvSizeChips';
-import { TvSizeReadout } from './TvSizeReadout';
+import { TvSizeFacts } from './TvSizeReadout';
 
 export function TvPanel({ tv }: { tv: TvSizeTool }): ReactElement {
   const { choice, selectDiagonal } = tv.selection;
@@ -13,7 +13,7 @@ export function TvPanel({ tv }: { tv: TvSizeTool }): ReactElement {
     <>
       {choice ? (
         <>
-          <TvSizeReadout tv={tv} choice={choice} />
+          <TvSizeFacts tv={tv} choice={choice} />
           <TvSizeChips choice={choice} onSelect={selectDiagonal} />
         </>
       ) : (

@@ -16,7 +16,7 @@ import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
 type Props = { tv: TvSizeTool; choice: TvChoice };
 
-function SizeFacts({ tv, choice: { size, recommendation, inputs } }: Props): ReactElement {
+export function TvSizeFacts({ tv, choice: { size, recommendation, inputs } }: Props): ReactElement {
   const format = useUnitFormat();
   const { mount } = tv.mountControls;
   const centerHeightMm = mount && getCenterHeightMm(mount);
@@ -51,39 +51,35 @@ export function TvSizeReadout({ tv, choice }: Props): ReactElement {
   const spokenSize = `${diagonalIn} inch screen`;
   useAnnouncement(spokenSize);
   return (
-    <View style={styles.readout}>
-      <View style={styles.row}>
-        <IconButton
-          icon="remove"
-          label="1 inch smaller"
-          backgroundColor={palette.fill}
-          isDisabled={diagonalIn <= MIN_DIAGONAL_IN}
-          onPress={() => selection.selectDiagonal(diagonalIn - 1)}
-        />
-        <ThemedText aria-label={spokenSize} variant="reading" isCentered style={styles.diagonal}>
-          {formatDiagonalIn(diagonalIn)}
-        </ThemedText>
-        <IconButton
-          icon="add"
-          label="1 inch larger"
-          backgroundColor={palette.fill}
-          onPress={() => selection.selectDiagonal(diagonalIn + 1)}
-        />
-        <ActionButton
-          label="Save"
-          isCompact
-          isBusy={save.flow.isOpening}
-          onPress={save.openSheet}
-          style={styles.save}
-        />
-      </View>
-      <SizeFacts tv={tv} choice={choice} />
+    <View style={styles.row}>
+      <IconButton
+        icon="remove"
+        label="1 inch smaller"
+        backgroundColor={palette.fill}
+        isDisabled={diagonalIn <= MIN_DIAGONAL_IN}
+        onPress={() => selection.selectDiagonal(diagonalIn - 1)}
+      />
+      <ThemedText aria-label={spokenSize} variant="reading" isCentered style={styles.diagonal}>
+        {formatDiagonalIn(diagonalIn)}
+      </ThemedText>
+      <IconButton
+        icon="add"
+        label="1 inch larger"
+        backgroundColor={palette.fill}
+        onPress={() => selection.selectDiagonal(diagonalIn + 1)}
+      />
+      <ActionButton
+        label="Save"
+        isCompact
+        isBusy={save.flow.isOpening}
+        onPress={save.openSheet}
+        style={styles.save}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { gap: SPACING_SCALE.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING_SCALE.xs },
   // Wide enough for three digits, so the plus button stays under the finger from 99″ to 100″.
   diagonal: { minWidth: 92 },
