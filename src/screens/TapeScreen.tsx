@@ -2,20 +2,16 @@ import type { ReactElement } from 'react';
 import { ArControlBar, createSnapControl, type ArControl } from '@/components/ar/ArControlBar';
 import { ArScreenFrame } from '@/components/ar/ArScreenFrame';
 import { LengthStrip } from '@/components/ar/LengthStrip';
+import { createAddPointControl, createRestartControl } from '@/components/ar/pointControls';
 import { TapeReadout } from '@/components/tape/TapeReadout';
 import { useTape } from '@/hooks/tape/useTape';
 
 export function TapeScreen(): ReactElement {
   const tape = useTape();
   const { placement, aim, values, isComplete } = tape;
-  const mainControl: ArControl = isComplete
-    ? { label: 'New', icon: 'refresh', onPress: tape.pressMainButton }
-    : {
-        label: 'Add point',
-        icon: 'add',
-        isDisabled: !placement.canPlace,
-        onPress: tape.pressMainButton,
-      };
+  const mainControl = isComplete
+    ? createRestartControl(tape.pressMainButton)
+    : createAddPointControl(tape.pressMainButton, placement.canPlace);
   const chainControl: ArControl = {
     label: 'Chain',
     icon: 'tool:vector-polyline',

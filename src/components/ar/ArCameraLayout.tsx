@@ -1,9 +1,9 @@
 /** The running camera with its overlay, top controls and bottom panel. */
-import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ArTorchButton } from '@/components/flashlight/ArTorchButton';
+import { DisplayWakeLock } from '@/components/ui/DisplayWakeLock';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { ArFrame } from '@/domain/ar/arTypes';
@@ -57,10 +57,10 @@ export function ArCameraLayout({
     y: freeArea.y + SPACING_SCALE.xs,
     height: freeArea.height - SPACING_SCALE.sm,
   };
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <PaletteContext value={CAMERA_PALETTE}>
+      <DisplayWakeLock />
       <View style={styles.screen}>
         <View style={StyleSheet.absoluteFill}>
           {isCameraMounted && (

@@ -1,7 +1,7 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { DisplayWakeLock } from '@/components/ui/DisplayWakeLock';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { usePalette } from '@/hooks/usePalette';
@@ -12,9 +12,9 @@ type Props = { label: string; fraction: number; onCancel: () => void };
 export function TransferProgress({ label, fraction, onCancel }: Props): ReactElement {
   const palette = usePalette();
   const percent = Math.round(fraction * 100);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <>
+      <DisplayWakeLock />
       <SurfaceCard
         accessible
         role="progressbar"

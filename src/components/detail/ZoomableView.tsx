@@ -4,7 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { applyDoubleTap, applyPan, applyPinch, INITIAL_ZOOM } from '@/domain/library/zoom';
+import {
+  applyDoubleTap,
+  applyPan,
+  applyPinch,
+  INITIAL_ZOOM,
+  MAX_PICTURE_SCALE,
+} from '@/domain/geometry/zoom';
 import type { ScreenSize } from '@/domain/overlay/screenOverlay';
 import { MOTION } from '@/theme/tokens';
 
@@ -19,7 +25,9 @@ export function ZoomableView({ size, label, children }: Props): ReactElement {
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
-      zoom.set(applyPinch(zoom.get(), scaleChange, { x: focalX, y: focalY }, size));
+      zoom.set(
+        applyPinch(zoom.get(), scaleChange, { x: focalX, y: focalY }, size, MAX_PICTURE_SCALE),
+      );
     })
     .onEnd(() => scheduleOnRN(setIsZoomed, zoom.get().scale > 1));
 

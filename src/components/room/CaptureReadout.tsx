@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ArReadout } from '@/components/ar/ArReadout';
 import { ActionButton } from '@/components/ui/ActionButton';
+import { MIN_POLYGON_CORNER_COUNT } from '@/domain/geometry/polygon';
 import type { MeasurementValues } from '@/domain/measurement/measurement';
-import { MIN_CORNER_COUNT } from '@/domain/room/captureRoom';
 import { getWallLengthMm } from '@/domain/room/captureScene';
 import { formatAreaMm2, formatLengthMm } from '@/domain/units/formatting';
 import { useFrameValue } from '@/hooks/ar/useFrameValue';
@@ -44,7 +44,7 @@ export function CaptureReadout({ capture }: Props): ReactElement {
   const nextAction = {
     placing: {
       label: 'Finish',
-      isDisabled: placement.points.length < MIN_CORNER_COUNT,
+      isDisabled: placement.points.length < MIN_POLYGON_CORNER_COUNT,
       // After a camera restart, the first corner cannot be measured again.
       onPress: placement.isStale ? capture.closeWithoutMeasuring : capture.startClosing,
     },

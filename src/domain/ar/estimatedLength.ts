@@ -1,10 +1,7 @@
 /** Lengths between two points, with their ±. */
-import type { PlacedPoint } from './arTypes';
-import { getDistanceMm, getPathUncertaintyMm } from './uncertainty';
+import { getDistanceMm, getPathUncertaintyMm, type UncertainPoint } from './uncertainty';
 
 export type EstimatedLength = { lengthMm: number; uncertaintyMm: number };
-
-type UncertainPoint = Pick<PlacedPoint, 'position' | 'uncertaintyMm'>;
 
 export function estimateLength(
   start: UncertainPoint,

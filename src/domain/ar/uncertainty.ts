@@ -10,7 +10,7 @@ import {
 import { MM_PER_METRE } from '@/domain/units/units';
 import type { PlacedPoint } from './arTypes';
 
-type UncertainPoint = Pick<PlacedPoint, 'position' | 'uncertaintyMm'>;
+export type UncertainPoint = Pick<PlacedPoint, 'position' | 'uncertaintyMm'>;
 
 const COVERAGE_FACTOR = 1.7;
 // Converts a point's uncertainty radius to its standard deviation along one direction.

@@ -1,7 +1,11 @@
 /** What the Area tool draws. */
 import type { Vec3 } from '@/domain/geometry/vec3';
 import type { OverlayScene, SceneReticle } from '@/domain/overlay/overlayScene';
-import { createMeasuredSegment, createPlacedSegments } from '@/domain/overlay/pathScene';
+import {
+  createGuideSegment,
+  createMeasuredSegment,
+  createPlacedSegments,
+} from '@/domain/overlay/pathScene';
 
 /** The placed corners and sides. A shape is closed when it has `areaMm2`. */
 export function buildPlacedAreaScene(corners: Vec3[], areaMm2: number | null): OverlayScene {
@@ -24,7 +28,7 @@ export function buildOpenAreaScene(
   const lastCorner = placedScene.points.at(-1);
   if (previewCorners) {
     const start = previewCorners[previewCorners.length - 1];
-    segments.push({ start, end: previewCorners[0], style: 'guide', label: null });
+    segments.push(createGuideSegment(start, previewCorners[0]));
   }
   if (lastCorner && target)
     segments.push(createMeasuredSegment(lastCorner, target.position, 'live'));

@@ -1,4 +1,5 @@
 /** A plan's price, trial and renewal terms in the user's words. */
+import { formatCount } from '@/domain/export/formatCount';
 import {
   multiplyPeriod,
   type BillingPeriod,
@@ -13,7 +14,7 @@ type PlanDescription = { name: string; price: string; trial: string; terms: stri
 
 /** "1 month" or "3 months". */
 function formatDuration({ unit, count }: BillingPeriod): string {
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  return formatCount(count, unit);
 }
 
 /** "month" or "3 months". */

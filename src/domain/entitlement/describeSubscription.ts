@@ -1,4 +1,5 @@
 /** The subscription status in the user's words, for Settings and the Paywall. */
+import { formatFullDate } from '@/domain/library/formatDate';
 import type { CachedEntitlement, SubscriptionState } from './entitlement';
 
 export type SubscriptionSummary = {
@@ -8,28 +9,20 @@ export type SubscriptionSummary = {
   detail: string;
 };
 
-function formatDate(timeMs: number): string {
-  return new Date(timeMs).toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
-}
-
 function describeRenewal({ inTrial, expiresAt, willRenew }: CachedEntitlement): string {
   if (expiresAt === null) {
     return willRenew === false
       ? 'Cancelled. PRO stays on until the end of this period.'
       : 'Renews automatically until you cancel.';
   }
-  const date = formatDate(expiresAt);
+  const date = formatFullDate(expiresAt);
   if (willRenew === undefined) return `This period ends on ${date}.`;
   if (!willRenew) return `Cancelled. PRO stays on until ${date}.`;
   return inTrial ? `Your paid plan starts on ${date}.` : `Renews on ${date}.`;
 }
 
 function describeGracePeriod({ expiresAt }: CachedEntitlement): string {
-  const deadline = expiresAt === null ? '' : ` by ${formatDate(expiresAt)}`;
+  const deadline = expiresAt === null ? '' : ` by ${formatFullDate(expiresAt)}`;
   return `Update your payment method in your store account${deadline} to keep PRO.`;
 }
 

@@ -1,3 +1,6 @@
+/** Half the height of a digit over the font size. It centres SVG text on its y coordinate. */
+export const BASELINE_OFFSET_RATIO = 0.36;
+
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
   '<': '&lt;',

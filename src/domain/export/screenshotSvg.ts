@@ -2,12 +2,10 @@
 import type { LabelShape, PathShape } from '@/domain/overlay/overlayShapes';
 import type { ScreenOverlay, ScreenRect } from '@/domain/overlay/screenOverlay';
 import type { UnitFormat } from '@/domain/units/units';
-import { escapeMarkup } from './markup';
+import { BASELINE_OFFSET_RATIO, escapeMarkup } from './markup';
 import { getPreferredHeight, layOutScreenshot } from './screenshotLayout';
 
 const PICTURE_WIDTH = 360;
-// Half the height of a digit, as a fraction of the font size.
-const BASELINE_OFFSET_RATIO = 0.36;
 
 function formatRect({ x, y, width, height }: ScreenRect): string {
   return `x="${x}" y="${y}" width="${width}" height="${height}"`;

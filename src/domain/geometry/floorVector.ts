@@ -28,3 +28,8 @@ export function rotateFloorPoint({ x, z }: FloorPoint, angleRad: number): FloorP
   const sine = Math.sin(angleRad);
   return { x: x * cosine - z * sine, z: x * sine + z * cosine };
 }
+
+/** Twice the signed area of the triangle. It is 0 when the points are collinear. */
+export function getOrientation(a: FloorPoint, b: FloorPoint, c: FloorPoint): number {
+  return (b.x - a.x) * (c.z - a.z) - (b.z - a.z) * (c.x - a.x);
+}

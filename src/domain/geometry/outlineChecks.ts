@@ -1,5 +1,6 @@
 /** Checks that an outline is a simple shape. Coordinates are millimetres on any one plane. */
 import { getFloorDistance, type FloorPoint } from './floorPoint';
+import { getOrientation } from './floorVector';
 import { clampNumber } from './scalar';
 
 export type OutlineError = 'duplicate_corner' | 'collinear' | 'self_intersection';
@@ -14,11 +15,6 @@ export const OUTLINE_ERROR_MESSAGES: Record<OutlineError, string> = {
 const COINCIDENCE_MM = 1;
 
 type Edge = { start: FloorPoint; end: FloorPoint };
-
-/** Twice the signed area of the triangle that `point` forms with `edge`. */
-function getOrientation(point: FloorPoint, { start, end }: Edge): number {
-  return (end.x - start.x) * (point.z - start.z) - (end.z - start.z) * (point.x - start.x);
-}
 
 function isOnEdge(point: FloorPoint, { start, end }: Edge): boolean {
   const deltaX = end.x - start.x;
@@ -40,8 +36,8 @@ function doEdgesMeet(a: Edge, b: Edge): boolean {
   // Also keeps the rounding error in the orientations of collinear edges from reading as a crossing.
   if (areSeparatedOnAxis(a, b, 'x') || areSeparatedOnAxis(a, b, 'z')) return false;
   const doCross =
-    getOrientation(a.start, b) * getOrientation(a.end, b) < 0 &&
-    getOrientation(b.start, a) * getOrientation(b.end, a) < 0;
+    getOrientation(b.start, b.end, a.start) * getOrientation(b.start, b.end, a.end) < 0 &&
+    getOrientation(a.start, a.end, b.start) * getOrientation(a.start, a.end, b.end) < 0;
   return (
     doCross ||
     isOnEdge(a.start, b) ||

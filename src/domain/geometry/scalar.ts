@@ -15,6 +15,12 @@ export function toDegrees(angleRad: number): number {
   return (angleRad * 180) / Math.PI;
 }
 
+/** The signed angle from the nearest multiple of a quarter turn to `angleRad`. */
+export function getRightAngleDeviationRad(angleRad: number): number {
+  const rightAngleRad = Math.PI / 2;
+  return angleRad - Math.round(angleRad / rightAngleRad) * rightAngleRad;
+}
+
 export function getSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

@@ -6,7 +6,7 @@ import { getPlaneAxes } from '@/domain/geometry/plane';
 import { addScaledVector, UP, type Vec3 } from '@/domain/geometry/vec3';
 import { createMeasurementValues, type MeasurementValues } from '@/domain/measurement/measurement';
 import type { OverlayScene, SceneSegment } from '@/domain/overlay/overlayScene';
-import { createMeasuredSegment } from '@/domain/overlay/pathScene';
+import { createGuideSegment, createMeasuredSegment } from '@/domain/overlay/pathScene';
 import { findHeightAim, getHeightPlane } from './heightAim';
 
 const CAP_HALF_WIDTH_M = 0.2;
@@ -41,14 +41,13 @@ function createCap(top: Vec3, { camera }: ArFrame): SceneSegment {
 export function buildLiveHeightScene(base: Vec3, frame: ArFrame): OverlayScene {
   const aim = findHeightAim(base, frame.camera);
   if (!aim) {
-    const end = addScaledVector(base, UP, GUIDE_HEIGHT_M);
-    const guide: SceneSegment = { start: base, end, style: 'guide', label: null };
+    const guide = createGuideSegment(base, addScaledVector(base, UP, GUIDE_HEIGHT_M));
     return { points: [base], segments: [guide], polygons: [], reticle: 'searching' };
   }
   return {
     points: [base],
     segments: [
-      { start: aim.top, end: aim.position, style: 'guide', label: null },
+      createGuideSegment(aim.top, aim.position),
       createCap(aim.top, frame),
       createMeasuredSegment(base, aim.top, 'live'),
     ],

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { screenOverlaySchema } from '@/domain/overlay/screenOverlay';
 import { identifierSchema, relativePathSchema } from '@/domain/schemas';
 import {
+  listFilePaths,
   measurementDetailsSchema,
   measurementValuesSchema,
   type MeasurementValues,
@@ -26,4 +27,8 @@ export function createDraft(id: string, values: MeasurementValues): MeasurementD
     screenshotPath: null,
     overlay: null,
   };
+}
+
+export function listDraftFilePaths({ screenshotPath, values }: MeasurementDraft): string[] {
+  return listFilePaths({ screenshotPath, scan: values.scan });
 }

@@ -1,19 +1,17 @@
 /** Triangulates a simple polygon by ear clipping. */
 import { getSignedArea, type FloorPoint } from '@/domain/geometry/floorPoint';
+import { getOrientation } from '@/domain/geometry/floorVector';
 
 type IndexTriple = [number, number, number];
-
-/** Twice the signed area of the triangle. */
-function getTurn(a: FloorPoint, b: FloorPoint, c: FloorPoint): number {
-  return (b.x - a.x) * (c.z - a.z) - (b.z - a.z) * (c.x - a.x);
-}
 
 function isEar(corners: FloorPoint[], remainingIndexes: number[], triple: IndexTriple): boolean {
   const [a, b, c] = triple.map((index) => corners[index]);
   const isCovered = (point: FloorPoint): boolean =>
-    getTurn(a, b, point) >= 0 && getTurn(b, c, point) >= 0 && getTurn(c, a, point) >= 0;
+    getOrientation(a, b, point) >= 0 &&
+    getOrientation(b, c, point) >= 0 &&
+    getOrientation(c, a, point) >= 0;
   return (
-    getTurn(a, b, c) > 0 &&
+    getOrientation(a, b, c) > 0 &&
     remainingIndexes.every((index) => triple.includes(index) || !isCovered(corners[index]))
   );
 }

@@ -12,6 +12,11 @@ export function createMeasuredSegment(
   return { start, end, style, label: createLengthQuantity(getDistanceMm(start, end)) };
 }
 
+/** A dashed line without a label. */
+export function createGuideSegment(start: Vec3, end: Vec3): SceneSegment {
+  return { start, end, style: 'guide', label: null };
+}
+
 /** Build these once per change of `positions`: label text is cached by object identity. */
 export function createPlacedSegments(positions: Vec3[]): SceneSegment[] {
   return positions

@@ -4,6 +4,7 @@ import { toStoredPoints } from '@/domain/ar/placedPoints';
 import { getAreaUncertaintyMm2 } from '@/domain/area/area';
 import { getFloorDistance, getSideLengths, type FloorPoint } from '@/domain/geometry/floorPoint';
 import { findOutlineError, OUTLINE_ERROR_MESSAGES } from '@/domain/geometry/outlineChecks';
+import { MIN_POLYGON_CORNER_COUNT } from '@/domain/geometry/polygon';
 import { getSum } from '@/domain/geometry/scalar';
 import type { Vec3 } from '@/domain/geometry/vec3';
 import type { MeasurementValues } from '@/domain/measurement/measurement';
@@ -17,8 +18,6 @@ export type RoomWalk = {
   closingPoint: PlacedPoint | null;
   ceilingMm: number | null;
 };
-
-export const MIN_CORNER_COUNT = 3;
 
 // A hit nearer to the floor than this is on the floor or on its skirting.
 const MIN_WALL_HIT_HEIGHT_M = 0.15;
@@ -56,7 +55,8 @@ function getClosingGapMm(points: PlacedPoint[], position: Vec3): number {
 
 export function isAtFirstCorner(points: PlacedPoint[], position: Vec3): boolean {
   return (
-    points.length >= MIN_CORNER_COUNT && getClosingGapMm(points, position) <= CLOSING_RADIUS_MM
+    points.length >= MIN_POLYGON_CORNER_COUNT &&
+    getClosingGapMm(points, position) <= CLOSING_RADIUS_MM
   );
 }
 
@@ -112,7 +112,7 @@ export function createCapturedValues(
   walk: RoomWalk,
   { isSquared, hasLidar }: { isSquared: boolean; hasLidar: boolean },
 ): MeasurementValues | null {
-  if (walk.points.length < MIN_CORNER_COUNT || findClosingProblem(walk)) return null;
+  if (walk.points.length < MIN_POLYGON_CORNER_COUNT || findClosingProblem(walk)) return null;
   const plan = createRoomPlan(refineWalk(walk, isSquared), walk.ceilingMm);
   const squaring = { measuredCorners: refineWalk(walk, false), isEnabled: isSquared };
   return createRoomValues(

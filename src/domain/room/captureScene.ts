@@ -2,15 +2,11 @@
 import { getFloorDistance } from '@/domain/geometry/floorPoint';
 import type { Vec3 } from '@/domain/geometry/vec3';
 import type { HeightAim } from '@/domain/height/heightAim';
-import type { OverlayScene, SceneReticle, SceneSegment } from '@/domain/overlay/overlayScene';
-import { createMeasuredSegment } from '@/domain/overlay/pathScene';
+import type { OverlayScene, SceneReticle } from '@/domain/overlay/overlayScene';
+import { createGuideSegment, createMeasuredSegment } from '@/domain/overlay/pathScene';
 import { createLengthQuantity } from '@/domain/units/quantity';
 import { MM_PER_METRE } from '@/domain/units/units';
 import { toFloorPoint } from './captureRoom';
-
-function createGuide(start: Vec3, end: Vec3): SceneSegment {
-  return { start, end, style: 'guide', label: null };
-}
 
 /** A wall's length ignores any difference in height between its corners. */
 export function getWallLengthMm(start: Vec3, end: Vec3): number {
@@ -46,7 +42,7 @@ export function addCornerAim(
   const segments = [...scene.segments];
   const start = scene.points.at(-1);
   if (floorPosition.y !== reticle.position.y)
-    segments.push(createGuide(reticle.position, floorPosition));
+    segments.push(createGuideSegment(reticle.position, floorPosition));
   if (start) {
     const label = createLengthQuantity(getWallLengthMm(start, floorPosition));
     segments.push({ start, end: floorPosition, style: 'live', label });
@@ -68,7 +64,7 @@ export function addCeilingAim(
     );
   if (!heightAim) return { ...scene, segments };
   const { position, top, plane } = heightAim;
-  segments.push(createGuide(position, top));
+  segments.push(createGuideSegment(position, top));
   if (ceilingMm === null) segments.push(createMeasuredSegment(base, top, 'live'));
   return { ...scene, segments, reticle: { position, normal: plane.normal, isSnapped: false } };
 }

@@ -6,11 +6,10 @@ import {
   subtractFloorPoints,
 } from '@/domain/geometry/floorVector';
 import { findOutlineError } from '@/domain/geometry/outlineChecks';
-import { getMean, getSum, toRadians } from '@/domain/geometry/scalar';
+import { getMean, getRightAngleDeviationRad, getSum, toRadians } from '@/domain/geometry/scalar';
 import { getWalls, type Wall } from './walls';
 
 const SQUARING_TOLERANCE_RAD = toRadians(5);
-const RIGHT_ANGLE_RAD = Math.PI / 2;
 
 /**
  * `closingCorner` is the first corner, measured again after the walk. Drift grows with the distance
@@ -35,8 +34,7 @@ function getHeadingRad({ direction }: Wall): number {
 
 /** The signed angle between `wall` and the nearer of the two axes at `axisRad`. */
 function getAxisDeviationRad(wall: Wall, axisRad: number): number {
-  const angleRad = getHeadingRad(wall) - axisRad;
-  return angleRad - Math.round(angleRad / RIGHT_ANGLE_RAD) * RIGHT_ANGLE_RAD;
+  return getRightAngleDeviationRad(getHeadingRad(wall) - axisRad);
 }
 
 function isNearAxis(wall: Wall, axisRad: number): boolean {

@@ -1,6 +1,6 @@
 /** Finds the flat vertical surfaces of a scan with a Hough transform. */
 import { getFloorDotProduct } from '@/domain/geometry/floorVector';
-import { toRadians } from '@/domain/geometry/scalar';
+import { getRightAngleDeviationRad, toRadians } from '@/domain/geometry/scalar';
 import type { CooperativeTask } from '@/domain/model/cooperativeTask';
 import { fitLine, getLineDistance, getNormalAngle, type FloorLine } from './floorLine';
 import { getTotalArea, type Surfel } from './surfels';
@@ -21,7 +21,6 @@ const MAX_ATTEMPTS_PER_LINE = 2;
 const SURFELS_PER_CHUNK = 200;
 const BINS_PER_CHUNK = 50_000;
 const HEADING_TOLERANCE_RAD = toRadians(2);
-const QUARTER_TURN_RAD = Math.PI / 2;
 
 const BIN_NORMALS = Array.from({ length: ANGLE_BIN_COUNT }, (_, bin) => ({
   x: Math.cos(bin * ANGLE_STEP_RAD),
@@ -114,8 +113,7 @@ export async function detectLines(
 
 /** The signed angle from `headingRad`, or its nearest quarter turn, to the normal of `line`. */
 export function getHeadingDeviation(line: FloorLine, headingRad: number): number {
-  const differenceRad = getNormalAngle(line) - headingRad;
-  return differenceRad - Math.round(differenceRad / QUARTER_TURN_RAD) * QUARTER_TURN_RAD;
+  return getRightAngleDeviationRad(getNormalAngle(line) - headingRad);
 }
 
 /** The angle of the pair of axes that most of the surface follows; 0 without lines. */

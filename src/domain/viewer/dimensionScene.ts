@@ -6,6 +6,7 @@ import { getFloorDotProduct, subtractFloorPoints } from '@/domain/geometry/floor
 import { interpolateVectors, type Vec3 } from '@/domain/geometry/vec3';
 import { toModelPoint } from '@/domain/model/roomModel';
 import type { OverlayScene, SceneSegment } from '@/domain/overlay/overlayScene';
+import { createGuideSegment } from '@/domain/overlay/pathScene';
 import { getWalls, type Wall } from '@/domain/room/walls';
 import { createLengthQuantity } from '@/domain/units/quantity';
 import { MM_PER_METRE } from '@/domain/units/units';
@@ -105,11 +106,8 @@ export function buildDimensionScene(frame: ModelFrame, camera: ArCamera): Overla
 /** Adds the top outline, because a stored picture is cropped around its overlay. */
 export function buildPictureScene(frame: ModelFrame, camera: ArCamera): OverlayScene {
   const scene = buildDimensionScene(frame, camera);
-  const outline = getWalls(frame.corners).map(({ start, end }): SceneSegment => ({
-    start: toModelPoint(start, frame.heightMm),
-    end: toModelPoint(end, frame.heightMm),
-    style: 'guide',
-    label: null,
-  }));
+  const outline = getWalls(frame.corners).map(({ start, end }) =>
+    createGuideSegment(toModelPoint(start, frame.heightMm), toModelPoint(end, frame.heightMm)),
+  );
   return { ...scene, segments: [...outline, ...scene.segments] };
 }

@@ -19,6 +19,7 @@ import {
   type Vec3,
 } from '@/domain/geometry/vec3';
 import type { SceneReticle, SceneSegment } from '@/domain/overlay/overlayScene';
+import { createGuideSegment } from '@/domain/overlay/pathScene';
 
 /** The normal points into the room. */
 export type DefinedWall = Plane & { start: PlacedPoint; end: PlacedPoint };
@@ -69,16 +70,10 @@ export function addWallUncertainty(point: PlacedPoint, { start, end }: DefinedWa
 
 /** The wall's base, with an upright at each end. */
 export function createWallGuides({ start, end }: DefinedWall): SceneSegment[] {
-  const createGuide = (from: Vec3, to: Vec3): SceneSegment => ({
-    start: from,
-    end: to,
-    style: 'guide',
-    label: null,
-  });
   const baseY = Math.min(start.position.y, end.position.y);
   const feet = [start, end].map(({ position }) => ({ ...position, y: baseY }));
   return [
-    createGuide(feet[0], feet[1]),
-    ...feet.map((foot) => createGuide(foot, { ...foot, y: baseY + UPRIGHT_HEIGHT_M })),
+    createGuideSegment(feet[0], feet[1]),
+    ...feet.map((foot) => createGuideSegment(foot, { ...foot, y: baseY + UPRIGHT_HEIGHT_M })),
   ];
 }

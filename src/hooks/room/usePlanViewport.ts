@@ -1,14 +1,13 @@
 /** Pan and zoom of a plan. Labels keep their size, so zooming in makes room for more of them. */
 import { useMemo, useState } from 'react';
+import { applyPan, applyPinch, INITIAL_ZOOM } from '@/domain/geometry/zoom';
 import type { ScreenPoint, ScreenSize } from '@/domain/overlay/screenOverlay';
 import { drawPlan, drawPlanToFit } from '@/domain/room/drawing/drawPlan';
 import type { PlanDrawing } from '@/domain/room/drawing/planDrawing';
 import {
-  applyPan,
-  applyZoom,
   getLayoutZoom,
   getPlanViewport,
-  NO_PAN_ZOOM,
+  MAX_ZOOM,
   type PlanViewport,
 } from '@/domain/room/drawing/planViewport';
 import type { RoomPlan } from '@/domain/room/roomPlan';
@@ -28,8 +27,9 @@ type PlanViewportControls = {
 
 export function usePlanViewport(plan: RoomPlan, size: ScreenSize): PlanViewportControls {
   const format = useUnitFormat();
-  const [panZoom, setPanZoom] = useState(NO_PAN_ZOOM);
-  const layoutZoom = getLayoutZoom(panZoom.zoom);
+  // Relative to the fitted drawing, so it stays valid when the plan is edited.
+  const [panZoom, setPanZoom] = useState(INITIAL_ZOOM);
+  const layoutZoom = getLayoutZoom(panZoom.scale);
   const options = useMemo(() => ({ annotation: { format, medium: 'screen' } }) as const, [format]);
   const fittedDrawing = useMemo(() => {
     const innerSize = { width: size.width - 2 * PADDING, height: size.height - 2 * PADDING };
@@ -46,9 +46,9 @@ export function usePlanViewport(plan: RoomPlan, size: ScreenSize): PlanViewportC
   return {
     drawing,
     viewport: getPlanViewport(fittedDrawing, panZoom),
-    zoom: panZoom.zoom,
+    zoom: panZoom.scale,
     changePan: (change) => setPanZoom((current) => applyPan(current, change, size)),
     changeZoom: (factor, focus = { x: size.width / 2, y: size.height / 2 }) =>
-      setPanZoom((current) => applyZoom(current, factor, focus, size)),
+      setPanZoom((current) => applyPinch(current, factor, focus, size, MAX_ZOOM)),
   };
 }

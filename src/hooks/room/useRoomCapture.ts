@@ -3,6 +3,7 @@ import { MAX_POINT_COUNT } from '@/config/limits';
 import type { ArFrame, PlacedPoint } from '@/domain/ar/arTypes';
 import { hasLowAccuracy } from '@/domain/ar/placedPoints';
 import { getDistanceMm } from '@/domain/ar/uncertainty';
+import { MIN_POLYGON_CORNER_COUNT } from '@/domain/geometry/polygon';
 import type { Vec3 } from '@/domain/geometry/vec3';
 import { findHeightAim } from '@/domain/height/heightAim';
 import type { MeasurementValues } from '@/domain/measurement/measurement';
@@ -10,7 +11,6 @@ import type { OverlayScene } from '@/domain/overlay/overlayScene';
 import {
   createCapturedValues,
   hasLargeDrift,
-  MIN_CORNER_COUNT,
   projectToFloor,
   type RoomWalk,
 } from '@/domain/room/captureRoom';
@@ -59,7 +59,7 @@ function getInstruction(stage: WalkStage, { points, ceilingMm }: RoomWalk): stri
     return `That is the limit of ${MAX_POINT_COUNT} corners. Return to the first`;
   if (stage === 'closing') return 'Walk back and aim at the first corner again';
   if (points.length === 0) return 'Aim at a floor corner and add it';
-  return points.length < MIN_CORNER_COUNT
+  return points.length < MIN_POLYGON_CORNER_COUNT
     ? 'Next corner. If it is hidden, aim at the wall above it'
     : 'Add the next corner, or return to the first';
 }

@@ -1,7 +1,8 @@
 /** Measures the viewing distance: the level distance from the phone to what the reticle is on. */
 import { useState } from 'react';
-import type { ArFrame, PlacedPoint } from '@/domain/ar/arTypes';
+import type { ArFrame } from '@/domain/ar/arTypes';
 import { estimateHorizontalLength, type EstimatedLength } from '@/domain/ar/estimatedLength';
+import type { UncertainPoint } from '@/domain/ar/uncertainty';
 import type { OverlayScene, SceneReticle } from '@/domain/overlay/overlayScene';
 import { buildReticleScene } from '@/domain/overlay/reticleScene';
 import { findAimedWall } from '@/domain/tv/tvMount';
@@ -30,10 +31,7 @@ export function useDistanceStep(
   const cancel = (): void => setIsRunning(false);
   useStepBackButton(isRunning, cancel);
 
-  function estimateDistance(
-    { camera }: ArFrame,
-    point: Pick<PlacedPoint, 'position' | 'uncertaintyMm'>,
-  ): EstimatedLength {
+  function estimateDistance({ camera }: ArFrame, point: UncertainPoint): EstimatedLength {
     const eyePoint = { position: camera.position, uncertaintyMm: 0 };
     return estimateHorizontalLength(eyePoint, point, hasLidar);
   }

@@ -1,17 +1,13 @@
 /** Keeps drafts in storage, so that unsaved work survives termination. */
 import { nanoid } from '@reduxjs/toolkit';
-import { createDraft, type MeasurementDraft } from '@/domain/measurement/draft';
-import { listFilePaths, type MeasurementValues } from '@/domain/measurement/measurement';
+import { createDraft, listDraftFilePaths, type MeasurementDraft } from '@/domain/measurement/draft';
+import type { MeasurementValues } from '@/domain/measurement/measurement';
 import type { ScreenOverlay } from '@/domain/overlay/screenOverlay';
 import { FILE_DIRECTORIES } from '@/services/storage/repository';
 import type { AppThunk } from '@/store/storeTypes';
 import { draftChanged, draftRemoved, selectDraft } from './draftsSlice';
 
 export type CapturedScreenshot = { uri: string; overlay: ScreenOverlay | null };
-
-function listDraftFilePaths({ screenshotPath, values }: MeasurementDraft): string[] {
-  return listFilePaths({ screenshotPath, scan: values.scan });
-}
 
 /** Each version of a draft's file has its own name, so a stored draft never refers to a partial file. */
 function createFileId(draftId: string): string {

@@ -1,4 +1,5 @@
 /** Loads the library on first use, so that its size does not affect launch time. */
+import { listDraftFilePaths } from '@/domain/measurement/draft';
 import { listFilePaths } from '@/domain/measurement/measurement';
 import type { AppThunk } from '@/store/storeTypes';
 import { libraryLoaded, libraryLoadFailed, libraryLoadStarted } from './librarySlice';
@@ -9,11 +10,11 @@ function deleteOrphanFiles(): AppThunk {
     const storedDrafts = await repository.drafts.readAll();
     // An unreadable record can refer to any file.
     if (library.unreadableIds.length > 0 || storedDrafts.unreadableIds.length > 0) return;
-    const draftOwners = [...storedDrafts.items, ...Object.values(drafts)].map(
-      ({ screenshotPath, values }) => ({ screenshotPath, scan: values.scan }),
-    );
-    const owners = [...Object.values(library.measurements), ...draftOwners];
-    await repository.deleteOrphanFiles(new Set(owners.flatMap(listFilePaths)));
+    const referencedPaths = [
+      ...Object.values(library.measurements).flatMap(listFilePaths),
+      ...[...storedDrafts.items, ...Object.values(drafts)].flatMap(listDraftFilePaths),
+    ];
+    await repository.deleteOrphanFiles(new Set(referencedPaths));
   };
 }
 

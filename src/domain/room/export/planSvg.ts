@@ -1,4 +1,5 @@
 /** A plan as SVG markup. It holds numbers and fixed words only, never text that the user typed. */
+import { BASELINE_OFFSET_RATIO } from '@/domain/export/markup';
 import type { ScreenSize } from '@/domain/overlay/screenOverlay';
 import { drawPlanToFit } from '@/domain/room/drawing/drawPlan';
 import type { PlanDrawing } from '@/domain/room/drawing/planDrawing';
@@ -12,9 +13,6 @@ import { getCanvasOrigin, getPlanViewport } from '@/domain/room/drawing/planView
 import type { RoomPlan } from '@/domain/room/roomPlan';
 import type { UnitFormat } from '@/domain/units/units';
 import { LIGHT_PALETTE } from '@/theme/palettes';
-
-// Moves the baseline down by half the height of a digit.
-const BASELINE_RATIO = 0.36;
 
 function formatNumber(value: number): string {
   return String(Number(value.toFixed(2)));
@@ -32,7 +30,7 @@ function serializeLabel(label: StyledLabel): string {
     ? `<rect x="${formatNumber(-width / 2)}" y="${formatNumber(-height / 2)}" width="${formatNumber(width)}" height="${formatNumber(height)}" rx="${formatNumber(height / 2)}" fill="${backgroundColor}"/>`
     : '';
   const font = `font-size="${formatNumber(fontSize)}" font-weight="${fontWeight}"`;
-  return `<g transform="${transform}">${pill}<text y="${formatNumber(fontSize * BASELINE_RATIO)}" ${font} fill="${color}">${text}</text></g>`;
+  return `<g transform="${transform}">${pill}<text y="${formatNumber(fontSize * BASELINE_OFFSET_RATIO)}" ${font} fill="${color}">${text}</text></g>`;
 }
 
 /** Centres `drawing` on a sheet of `size` points, so that it prints at the drawing's scale. */

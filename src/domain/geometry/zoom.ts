@@ -1,18 +1,19 @@
-/** Zoom and pan of a picture inside a frame of the same size. Gesture worklets call these. */
+/** Zoom and pan of a picture or plan inside a frame of the same size. Gesture worklets call these. */
 import type { ScreenPoint, ScreenSize } from '@/domain/overlay/screenOverlay';
+import { clampNumber } from './scalar';
 
 /** A scale about the frame's centre, followed by a translation. */
 export type ZoomTransform = ScreenPoint & { scale: number };
 
 export const INITIAL_ZOOM: ZoomTransform = { x: 0, y: 0, scale: 1 };
 
-const MAX_SCALE = 5;
+export const MAX_PICTURE_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 
 function clampTranslation(translation: number, frameLength: number, scale: number): number {
   'worklet';
   const limit = ((scale - 1) * frameLength) / 2;
-  return Math.min(limit, Math.max(-limit, translation));
+  return clampNumber(translation, -limit, limit);
 }
 
 /** Moves the picture by `change`, without exposing an edge. */
@@ -35,9 +36,10 @@ export function applyPinch(
   factor: number,
   focalPoint: ScreenPoint,
   size: ScreenSize,
+  maxScale: number,
 ): ZoomTransform {
   'worklet';
-  const scale = Math.min(MAX_SCALE, Math.max(1, zoom.scale * factor));
+  const scale = clampNumber(zoom.scale * factor, 1, maxScale);
   const growth = scale / zoom.scale - 1;
   const change = {
     x: (zoom.x + size.width / 2 - focalPoint.x) * growth,
@@ -53,5 +55,7 @@ export function applyDoubleTap(
   size: ScreenSize,
 ): ZoomTransform {
   'worklet';
-  return zoom.scale > 1 ? INITIAL_ZOOM : applyPinch(zoom, DOUBLE_TAP_SCALE, tapPoint, size);
+  return zoom.scale > 1
+    ? INITIAL_ZOOM
+    : applyPinch(zoom, DOUBLE_TAP_SCALE, tapPoint, size, MAX_PICTURE_SCALE);
 }

@@ -1,11 +1,17 @@
 import * as fc from 'fast-check';
-import { applyDoubleTap, applyPan, applyPinch, INITIAL_ZOOM } from '@/domain/library/zoom';
+import {
+  applyDoubleTap,
+  applyPan,
+  applyPinch,
+  INITIAL_ZOOM,
+  MAX_PICTURE_SCALE,
+} from '@/domain/geometry/zoom';
 
 const SIZE = { width: 400, height: 300 };
 const CENTER = { x: 200, y: 150 };
 
 test('a pinch keeps the content under the fingers in position', () => {
-  expect(applyPinch(INITIAL_ZOOM, 2, { x: 300, y: 100 }, SIZE)).toEqual({
+  expect(applyPinch(INITIAL_ZOOM, 2, { x: 300, y: 100 }, SIZE, MAX_PICTURE_SCALE)).toEqual({
     x: -100,
     y: 50,
     scale: 2,
@@ -13,7 +19,7 @@ test('a pinch keeps the content under the fingers in position', () => {
 });
 
 test('a pinch stops at five times the size', () => {
-  expect(applyPinch(INITIAL_ZOOM, 40, CENTER, SIZE).scale).toBe(5);
+  expect(applyPinch(INITIAL_ZOOM, 40, CENTER, SIZE, MAX_PICTURE_SCALE).scale).toBe(5);
 });
 
 test('a drag stops at the edge of the picture', () => {
@@ -41,7 +47,8 @@ test('the picture covers its frame after any sequence of pinches', () => {
   fc.assert(
     fc.property(fc.array(pinch), (pinches) => {
       const { x, y, scale } = pinches.reduce(
-        (zoom, { factor, ...focalPoint }) => applyPinch(zoom, factor, focalPoint, SIZE),
+        (zoom, { factor, ...focalPoint }) =>
+          applyPinch(zoom, factor, focalPoint, SIZE, MAX_PICTURE_SCALE),
         INITIAL_ZOOM,
       );
 
