@@ -66,6 +66,12 @@ function selectHint(
   if (placement?.hasSurfaceShifted)
     return { kind: 'warning', message: 'The surface shifted', detail: 'Measure again to be sure' };
   if (aim && problemMessage) return { kind: 'warning', message: problemMessage };
+  if (placement?.spansPause)
+    return {
+      kind: 'warning',
+      message: 'The camera was paused',
+      detail: 'Check that the earlier points are still in place',
+    };
   if (snapKind) return { kind: 'confirmation', message: `Snapped to ${snapKind}` };
   return confirmation
     ? { kind: 'confirmation', message: confirmation }

@@ -11,6 +11,12 @@ export function hasLowAccuracy(lengthsMm: number[]): boolean {
   );
 }
 
+/** Whether some of `points` were placed before `timeMs` and others after it. */
+export function hasPointsAcross(points: PlacedPoint[], timeMs: number): boolean {
+  const earlierCount = points.filter(({ placedAtMs }) => placedAtMs < timeMs).length;
+  return earlierCount > 0 && earlierCount < points.length;
+}
+
 export function toStoredPoints(points: PlacedPoint[]): MeasurementValues['points'] {
   return points.map(({ position, isSnapped }) => ({ ...position, snapped: isSnapped }));
 }

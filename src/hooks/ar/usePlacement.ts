@@ -1,9 +1,12 @@
 /** The points placed in the open AR tool, with Undo and Clear. */
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'react-redux';
 import type { PlacedPoint } from '@/domain/ar/arTypes';
+import { hasPointsAcross } from '@/domain/ar/placedPoints';
 import { isAffectedByShift } from '@/domain/ar/surfaceShift';
 import type { Vec3 } from '@/domain/geometry/vec3';
 import { useAppDispatch, useAppSelector } from '@/hooks/storeHooks';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import {
   EMPTY_PLACEMENT,
   placementChanged,
@@ -11,6 +14,7 @@ import {
   placementUndone,
   type Placement,
 } from '@/store/placementSlice';
+import type { RootState } from '@/store/storeTypes';
 import type { ArSession } from './useArSession';
 
 export type PlacementControls = Placement & {
@@ -19,6 +23,8 @@ export type PlacementControls = Placement & {
   /** The session restarted after the points were placed: they can be saved, but not extended. */
   isStale: boolean;
   hasSurfaceShifted: boolean;
+  /** The app was inactive between two points. A resumed session can be offset without reporting it. */
+  spansPause: boolean;
   canPlace: boolean;
   canUndo: boolean;
   appendPoint: (point: PlacedPoint) => void;
@@ -33,6 +39,8 @@ export type PlacementControls = Placement & {
 
 export function usePlacement({ status }: ArSession): PlacementControls {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const [resumeTimesMs, setResumeTimesMs] = useState<number[]>([]);
   const { current, history } = useAppSelector((state) => state.placement);
   const { points } = current;
   const isStale = points.some(({ originId }) => originId !== status.originId);
@@ -42,6 +50,12 @@ export function usePlacement({ status }: ArSession): PlacementControls {
   );
 
   useEffect(() => () => void dispatch(placementReset()), [dispatch]);
+  useForegroundEffect(() => setResumeTimesMs([...resumeTimesMs, Date.now()]));
+
+  function changePlacement(placement: Placement): void {
+    // A hit test can answer after an Undo or a Clear, whose removed points must not come back.
+    if (store.getState().placement.current === current) dispatch(placementChanged(placement));
+  }
 
   return {
     ...current,
@@ -50,11 +64,11 @@ export function usePlacement({ status }: ArSession): PlacementControls {
     hasSurfaceShifted: status.surfaceShifts.some((shift) =>
       points.some((point) => isAffectedByShift(point, shift)),
     ),
+    spansPause: resumeTimesMs.some((timeMs) => hasPointsAcross(points, timeMs)),
     canPlace: status.phase === 'tracking' && !isStale,
     canUndo: history.length > 0,
-    appendPoint: (point) =>
-      dispatch(placementChanged({ points: [...points, point], isClosed: false })),
-    changePlacement: (placement) => dispatch(placementChanged(placement)),
+    appendPoint: (point) => changePlacement({ points: [...points, point], isClosed: false }),
+    changePlacement,
     undo: () => dispatch(placementUndone()),
     clear: () => dispatch(placementChanged(EMPTY_PLACEMENT)),
     reset: () => dispatch(placementReset()),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createLandmark, LANDMARKS } from '@dev/simulation/landmarks';
 import { NOISE_PROFILES } from '@dev/simulation/noiseProfiles';
 import { readStoredMeasurements } from '@dev/testing/records';
@@ -168,4 +168,16 @@ test('offers the measurement on Tools home after Keep for later', async () => {
   await pressButton(app, 'Keep for later');
 
   expect(screen.getByText('Tape · 1.00 m')).toBeOnTheScreen();
+});
+
+test('does not bring back points that were cleared while a hit test was pending', async () => {
+  const app = await renderApp();
+  await openArTool(app, 'Tape');
+  await addPointsAt(app, [LANDMARKS.deskFrontLeft]);
+  await aimAt(app, LANDMARKS.deskFrontRight);
+  const buttons = ['Add point', 'Clear'].map((name) => screen.getByRole('button', { name }));
+
+  await act(async () => buttons.forEach((button) => fireEvent.press(button)));
+
+  expect(screen.getByRole('button', { name: 'Clear' })).toBeDisabled();
 });

@@ -78,7 +78,19 @@ test('pauses placement while tracking is lost', async () => {
   expect(screen.getByRole('button', { name: 'Add point' })).toBeDisabled();
 });
 
-test('continues a measurement after a spell in the background', async () => {
+test('warns when the app was in the background between two points', async () => {
+  const app = await openTape();
+  await addPointsAt(app, [LANDMARKS.deskFrontLeft]);
+  await changeAppState('background');
+  await advanceTime(1000);
+  await changeAppState('active');
+
+  await addPointsAt(app, [LANDMARKS.deskFrontRight]);
+
+  expect(screen.getByText('The camera was paused')).toBeOnTheScreen();
+});
+
+test('continues a measurement after time in the background', async () => {
   const app = await openTape();
   await addPointsAt(app, [LANDMARKS.deskFrontLeft]);
   await changeAppState('background');
