@@ -40,6 +40,7 @@ test('Room capture', async ({ preview }) => {
   await preview.press('View plan');
   await preview.capture('room-plan-draft');
   await preview.press('Save to project');
+  await preview.expectText('Save measurement');
   await preview.capture('room-plan-save');
 });
 

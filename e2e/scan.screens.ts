@@ -43,6 +43,7 @@ test('3D scanner', async ({ preview }) => {
   await preview.capture('viewer-scan-export');
   await preview.press('Close');
   await preview.press('Save');
+  await preview.expectText('Save measurement');
   await preview.capture('viewer-scan-save');
   await saveModel(preview, 'Living room');
   await preview.press('Done');

@@ -19,6 +19,7 @@ test('Tape', async ({ preview }) => {
   await preview.press('Keep measuring');
   await preview.aimAt(LANDMARKS.deskCenter);
   await preview.press('Save');
+  await preview.expectText('Save measurement');
   await preview.capture('save-sheet');
   await preview.fill('Name', 'Desk');
   await preview.page.evaluate(() => simulator.storageFaults.failingKind.set('write'));

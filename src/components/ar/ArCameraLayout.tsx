@@ -5,7 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { ArTorchButton } from '@/components/flashlight/ArTorchButton';
 import { DisplayWakeLock } from '@/components/ui/DisplayWakeLock';
 import { NavigationBar } from '@/components/ui/NavigationBar';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { MaxFontScaleContext, ThemedText } from '@/components/ui/ThemedText';
 import type { ArFrame } from '@/domain/ar/arTypes';
 import type { OverlayScene } from '@/domain/overlay/overlayScene';
 import { PaletteContext } from '@/hooks/usePalette';
@@ -100,15 +100,17 @@ export function ArCameraLayout({
             },
           ]}
         >
-          {panelHeader && <View style={styles.panelContent}>{panelHeader}</View>}
-          <ScrollView
-            persistentScrollbar
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.panelContent}
-          >
-            {panel}
-          </ScrollView>
-          {controls}
+          <MaxFontScaleContext value={MAX_FONT_SCALE.heading}>
+            {panelHeader && <View style={styles.panelContent}>{panelHeader}</View>}
+            <ScrollView
+              persistentScrollbar
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.panelContent}
+            >
+              {panel}
+            </ScrollView>
+            {controls}
+          </MaxFontScaleContext>
         </View>
       </View>
     </PaletteContext>

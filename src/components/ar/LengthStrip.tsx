@@ -22,7 +22,7 @@ export function LengthStrip({ noun, lengthsMm }: Props): ReactElement {
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+      onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.strip}
     >
       {lengthsMm.map((lengthMm, index) => {

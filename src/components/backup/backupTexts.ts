@@ -52,7 +52,7 @@ export function describeBackupProblem(problem: TransferProblem): OutcomeText {
 }
 
 export function describeBackup(backup: CreatedBackup): OutcomeText {
-  const sizeText = `${formatDecimal(Math.max(0.1, backup.byteCount / 1e6), 1)} MB`;
+  const sizeText = `${formatDecimal(Math.max(0.1, backup.byteCount / 1e6), 1)}\u00a0MB`;
   const lines = [
     formatCount(backup.measurementCount, 'measurement'),
     `${formatCount(backup.projectCount, 'project')} · ${sizeText}`,

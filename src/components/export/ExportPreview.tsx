@@ -7,7 +7,7 @@ import { PaletteContext } from '@/hooks/usePalette';
 import { LIGHT_PALETTE } from '@/theme/palettes';
 import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
 
-const MAX_HEIGHT_FRACTION = 0.5;
+const MAX_HEIGHT_FRACTION = 0.55;
 // Fading from transparent black would pass through grey on iOS.
 const FADE_COLORS = [`${LIGHT_PALETTE.card}00`, LIGHT_PALETTE.card] as const;
 

@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/ActionButton';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PressableScale } from '@/components/ui/PressableScale';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { MaxFontScaleContext, ThemedText } from '@/components/ui/ThemedText';
 import type { LevelTool } from '@/hooks/level/useLevel';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { PaletteContext, usePalette } from '@/hooks/usePalette';
@@ -22,7 +22,6 @@ function CalibrationStatus({ level: { zeroedPoses, resetOffsets } }: Props): Rea
   const palette = usePalette();
   const navigation = useRootNavigation();
   const pillStyle = [styles.pill, { backgroundColor: palette.card }];
-  const labelProps = { variant: 'label', maxFontSizeMultiplier: MAX_FONT_SCALE.display } as const;
   if (zeroedPoses === null) {
     return (
       <PressableScale
@@ -31,7 +30,7 @@ function CalibrationStatus({ level: { zeroedPoses, resetOffsets } }: Props): Rea
         style={pillStyle}
       >
         <AppIcon name="sync" color={palette.accent} size={18} />
-        <ThemedText {...labelProps} color="accent">
+        <ThemedText variant="label" color="accent">
           Improve accuracy
         </ThemedText>
       </PressableScale>
@@ -39,12 +38,12 @@ function CalibrationStatus({ level: { zeroedPoses, resetOffsets } }: Props): Rea
   }
   return (
     <View style={pillStyle}>
-      <ThemedText {...labelProps}>Calibrated</ThemedText>
-      <ThemedText {...labelProps} color="textMuted" numberOfLines={1} style={styles.poses}>
+      <ThemedText variant="label">Calibrated</ThemedText>
+      <ThemedText variant="label" color="textMuted" numberOfLines={1} style={styles.poses}>
         {zeroedPoses}
       </ThemedText>
       <PressableScale aria-label="Reset" onPress={resetOffsets} style={styles.reset}>
-        <ThemedText {...labelProps} color="accent" style={styles.resetLabel}>
+        <ThemedText variant="label" color="accent" style={styles.resetLabel}>
           Reset
         </ThemedText>
       </PressableScale>
@@ -58,8 +57,6 @@ export function LevelControls({ level }: Props): ReactElement {
   const isWide = useSafeAreaFrame().width >= MIN_WIDE_SCREEN_WIDTH && !isTextLarge;
   const { isLocked } = level;
   const lockIcon = isLocked ? 'lock-closed' : 'lock-open-outline';
-  // A label that wraps the row would move the instrument on every press.
-  const lockLabel = isTextLarge ? 'Lock' : 'Lock reading';
   const buttonProps = {
     variant: 'neutral',
     isDisabled: !level.hasReading,
@@ -67,25 +64,27 @@ export function LevelControls({ level }: Props): ReactElement {
     hasHaptic: false,
   } as const;
   return (
-    <View style={styles.controls}>
-      <CalibrationStatus level={level} />
-      <ButtonRow>
-        <ActionButton
-          {...buttonProps}
-          label="Calibrate"
-          icon={isWide ? 'locate-outline' : undefined}
-          onPress={level.calibrate}
-        />
-        <PaletteContext value={isLocked ? ACTIVE_TOGGLE_PALETTE : palette}>
+    <MaxFontScaleContext value={MAX_FONT_SCALE.display}>
+      <View style={styles.controls}>
+        <CalibrationStatus level={level} />
+        <ButtonRow>
           <ActionButton
             {...buttonProps}
-            label={isLocked ? 'Unlock' : lockLabel}
-            icon={isWide || (isLocked && !isTextLarge) ? lockIcon : undefined}
-            onPress={() => level.setLocked(!isLocked)}
+            label="Calibrate"
+            icon={isWide ? 'locate-outline' : undefined}
+            onPress={level.calibrate}
           />
-        </PaletteContext>
-      </ButtonRow>
-    </View>
+          <PaletteContext value={isLocked ? ACTIVE_TOGGLE_PALETTE : palette}>
+            <ActionButton
+              {...buttonProps}
+              label={isLocked ? 'Unlock' : 'Lock reading'}
+              icon={isWide || (isLocked && !isTextLarge) ? lockIcon : undefined}
+              onPress={() => level.setLocked(!isLocked)}
+            />
+          </PaletteContext>
+        </ButtonRow>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -46,7 +46,7 @@ function getInstruction({
   firstReading,
 }: ReversalCalibration): [title: string, body: string] {
   if (phase === 'turning')
-    return ['Turn it around now', 'Then let go. The phone vibrates when it has finished.'];
+    return ['Turn it round now', 'Then let go. The phone vibrates when it has finished.'];
   if (phase !== 'idle')
     return ['Keep it still', 'Do not touch the phone or the surface until it vibrates.'];
   if (!firstReading) {

@@ -32,7 +32,7 @@ function AreaReadout({ values }: { values: MeasurementValues }): ReactElement {
   return (
     <ArReadout
       label={
-        ceilingMm === null ? 'Floor area' : `Floor · Ceiling ${formatLengthMm(ceilingMm, format)}`
+        ceilingMm === null ? 'Floor area' : `Floor area · ${formatLengthMm(ceilingMm, format)} high`
       }
       valueText={formatAreaMm2(values.areaMm2 ?? 0, format)}
     />

@@ -11,6 +11,7 @@ import type { WallOpening } from '@/domain/room/roomPlan';
 import { formatLengthMm } from '@/domain/units/formatting';
 import { useOpeningForm } from '@/hooks/room/useOpeningForm';
 import { useUnitFormat } from '@/hooks/storeHooks';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { FORM_PREVIEW_HEIGHT, type PlanFormProps } from './planForm';
 import { RoomPlanPreview } from './RoomPlanPreview';
@@ -31,6 +32,9 @@ export function OpeningForm({
   onRemove,
 }: Props): ReactElement {
   const format = useUnitFormat();
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = isTextLarge ? styles.stack : styles.row;
+  const columnStyle = !isTextLarge && styles.column;
   const form = useOpeningForm(plan, kind, existing);
   const { wallIndex, opening, fields } = form;
 
@@ -56,20 +60,20 @@ export function OpeningForm({
           ]}
         />
       </SurfaceCard>
-      <View style={styles.row}>
-        <View style={styles.column}>
+      <View style={rowStyle}>
+        <View style={columnStyle}>
           <LengthField label="Width" field={fields.width} />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <LengthField label="Height" field={fields.height} />
         </View>
       </View>
-      <View style={styles.row}>
-        <View style={styles.column}>
+      <View style={rowStyle}>
+        <View style={columnStyle}>
           <LengthField label="From left corner" field={fields.leftOffset} />
         </View>
         {kind === 'window' && (
-          <View style={styles.column}>
+          <View style={columnStyle}>
             <LengthField label="Above floor" field={fields.sill} />
           </View>
         )}
@@ -95,5 +99,6 @@ export function OpeningForm({
 const styles = StyleSheet.create({
   preview: { paddingTop: SPACING_SCALE.md, paddingBottom: SPACING_SCALE.xs },
   row: { flexDirection: 'row', gap: SPACING_SCALE.md },
+  stack: { gap: SPACING_SCALE.md },
   column: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/ui/AppIcon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { usePalette } from '@/hooks/usePalette';
 import { MIN_TOUCH_SIZE, SPACING_SCALE } from '@/theme/tokens';
 
@@ -24,11 +25,12 @@ export function PlanRow({
   onPress,
 }: Props): ReactElement {
   const palette = usePalette();
+  const isStacked = useIsTextLarge() && caption !== undefined;
   const label = `${title}: ${valueText}`;
   const content = (
     <>
-      <View style={styles.content}>
-        <View style={styles.text}>
+      <View style={[styles.content, !isStacked && styles.columns]}>
+        <View style={!isStacked && styles.text}>
           <ThemedText style={styles.title}>{title}</ThemedText>
           {caption !== undefined && (
             <ThemedText variant="caption" color="textMuted">
@@ -39,7 +41,7 @@ export function PlanRow({
         <ThemedText
           variant={isPrompt ? 'label' : 'value'}
           color={isPrompt ? 'accent' : 'text'}
-          style={styles.value}
+          style={!isStacked && styles.value}
         >
           {valueText}
         </ThemedText>
@@ -68,7 +70,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: SPACING_SCALE.md,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.sm },
+  content: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.sm },
   text: { flex: 1 },
   title: { fontWeight: '500' },
   value: { maxWidth: '55%', textAlign: 'right' },

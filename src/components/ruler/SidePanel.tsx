@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING_SCALE } from '@/theme/tokens';
+import { MaxFontScaleContext } from '@/components/ui/ThemedText';
+import { MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
 export const SIDE_PANEL_PADDING = SPACING_SCALE.md;
 
@@ -19,7 +20,7 @@ export function SidePanel({ left, topPadding, children }: Props): ReactElement {
         { paddingTop: topPadding, paddingBottom: insets.bottom + SIDE_PANEL_PADDING },
       ]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_FONT_SCALE.display}>{children}</MaxFontScaleContext>
     </ScrollView>
   );
 }

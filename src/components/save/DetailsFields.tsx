@@ -10,7 +10,7 @@ export function DetailsFields({ form }: { form: DetailsForm }): ReactElement {
     <>
       <TextField
         label="Name"
-        placeholder="For example, Desk"
+        placeholder="What is it?"
         value={details.name}
         onChangeText={(name) => changeDetails({ name })}
         error={errors.name}
