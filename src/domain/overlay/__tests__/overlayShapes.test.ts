@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildOverlayShapes } from '../overlayShapes';
 import { doRectsOverlap, isInsideRect } from '../screenGeometry';
 
@@ -12,14 +12,12 @@ const screenPoint = fc.record({
 const chainPoints = fc.array(screenPoint, { minLength: 2, maxLength: 50 });
 
 function createOverlay(points) {
-  const segments = points
-    .slice(1)
-    .map((end, index) => ({
-      start: points[index],
-      end,
-      style: 'placed',
-      label: { kind: 'length', lengthMm: 1000 },
-    }));
+  const segments = points.slice(1).map((end, index) => ({
+    start: points[index],
+    end,
+    style: 'placed',
+    label: { kind: 'length', lengthMm: 1000 },
+  }));
   return { width: 390, height: 844, points, segments, polygons: [] };
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createArCamera, getScreenRay, projectPoint } from '@/domain/ar/camera';
 import { addScaledVector } from '@/domain/geometry/vec3';
 import { toCameraPose } from '@dev/simulation/viewpoint';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { hasLowAccuracy } from '@/domain/ar/placedPoints';
 import { createTapeValues, getSegmentAlignment } from '../tape';
 
