@@ -18,6 +18,7 @@ async function captureSavedDetail(preview: Preview, name: string, prefix: string
   await preview.press('Back');
   await preview.press('Saved', 'tab');
   await preview.press(new RegExp(`^${name},`));
+  await preview.page.getByText('Measurement saved').waitFor({ state: 'hidden' });
   await preview.capture(`${prefix}-detail`);
 }
 

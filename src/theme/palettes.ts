@@ -79,6 +79,7 @@ export const FIXED_COLORS = {
   ink: '#0F172A',
   white: '#FFFFFF',
   black: '#000000',
+  cameraScrim: 'rgba(0, 0, 0, 0.45)',
   cameraControl: 'rgba(15, 23, 42, 0.86)',
   overlayHalo: 'rgba(15, 23, 42, 0.45)',
   overlayAreaFill: 'rgba(255, 214, 10, 0.26)',

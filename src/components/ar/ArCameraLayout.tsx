@@ -1,4 +1,5 @@
 /** The running camera with its overlay, top controls and bottom panel. */
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -67,6 +68,11 @@ export function ArCameraLayout({
             <CameraView ref={setHandle} listener={tracker} isMeshEnabled={isMeshEnabled} />
           )}
         </View>
+        {/* Keeps the white status bar readable against a ceiling. */}
+        <LinearGradient
+          colors={[FIXED_COLORS.cameraScrim, 'transparent']}
+          style={[styles.scrim, { height: insets.top + MIN_TOUCH_SIZE }]}
+        />
         <ArOverlay tracker={tracker} buildScene={buildScene} labelBounds={labelBounds} />
         {gestureLayer}
         <NavigationBar
@@ -119,6 +125,7 @@ export function ArCameraLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: FIXED_COLORS.black },
+  scrim: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   titlePill: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

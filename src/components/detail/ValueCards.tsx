@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING_SCALE.md,
     paddingVertical: SPACING_SCALE.sm,
   },
-  rowLabel: { flexShrink: 1 },
-  rowValues: { flexGrow: 1, flexShrink: 1 },
+  rowLabel: { flexGrow: 1, flexBasis: '45%' },
+  rowValues: { flexShrink: 1, marginLeft: 'auto' },
   rowValue: { textAlign: 'right' },
 });

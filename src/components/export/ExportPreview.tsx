@@ -3,18 +3,22 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { PaletteContext } from '@/hooks/usePalette';
+import { useIsScreenShort } from '@/hooks/useIsScreenShort';
+import { PaletteContext, usePalette } from '@/hooks/usePalette';
 import { LIGHT_PALETTE } from '@/theme/palettes';
 import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
 
-const MAX_HEIGHT_FRACTION = 0.55;
-// Fading from transparent black would pass through grey on iOS.
-const FADE_COLORS = [`${LIGHT_PALETTE.card}00`, LIGHT_PALETTE.card] as const;
+// A tall screen shows the picture and its main value; a short one shows only the picture.
+const MAX_HEIGHT_FRACTION = { tall: 0.55, short: 0.4 };
 
 type Props = { viewRef: RefObject<View | null>; children: ReactNode };
 
 export function ExportPreview({ viewRef, children }: Props): ReactElement {
-  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
+  const heightFraction = MAX_HEIGHT_FRACTION[useIsScreenShort() ? 'short' : 'tall'];
+  const maxHeight = useSafeAreaFrame().height * heightFraction;
+  const { page } = usePalette();
+  // Fading from transparent black would pass through grey on iOS.
+  const fadeColors = [`${page}00`, page] as const;
   const [contentHeight, setContentHeight] = useState(0);
   return (
     <View style={[styles.frame, { maxHeight }]}>
@@ -26,7 +30,7 @@ export function ExportPreview({ viewRef, children }: Props): ReactElement {
       >
         <PaletteContext value={LIGHT_PALETTE}>{children}</PaletteContext>
       </View>
-      {contentHeight > maxHeight && <LinearGradient colors={FADE_COLORS} style={styles.fade} />}
+      {contentHeight > maxHeight && <LinearGradient colors={fadeColors} style={styles.fade} />}
     </View>
   );
 }

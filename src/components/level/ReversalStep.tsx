@@ -111,7 +111,7 @@ export function ReversalStep({ reversal }: { reversal: ReversalCalibration }): R
         <TimerBar key={phase} durationMs={PHASE_DURATIONS_MS[phase]} />
       )}
       {firstReading && (
-        <ActionButton label="Start over" variant="plain" isCompact onPress={reversal.startOver} />
+        <ActionButton label="Start again" variant="plain" isCompact onPress={reversal.startOver} />
       )}
     </ScrollContent>
   );

@@ -11,9 +11,13 @@ import { getWallLengthsMm } from '@/domain/room/walls';
 import { formatAreaMm2 } from '@/domain/units/formatting';
 import { useLengthField } from '@/hooks/length/useLengthField';
 import { useUnitFormat } from '@/hooks/storeHooks';
+import { useIsScreenShort } from '@/hooks/useIsScreenShort';
 import { SPACING_SCALE } from '@/theme/tokens';
 import { FORM_PREVIEW_HEIGHT, type PlanFormProps } from './planForm';
 import { RoomPlanPreview } from './RoomPlanPreview';
+
+// Leaves the buttons in view on a short screen.
+const SHORT_PREVIEW_HEIGHT = 140;
 
 const MODE_OPTIONS: SegmentOption<WallEditMode>[] = [
   { value: 'wholePlan', label: 'Whole plan' },
@@ -30,6 +34,7 @@ type Props = PlanFormProps & { wallIndex: number };
 
 export function WallForm({ plan, wallIndex, onSubmit, controls }: Props): ReactElement {
   const format = useUnitFormat();
+  const previewHeight = useIsScreenShort() ? SHORT_PREVIEW_HEIGHT : FORM_PREVIEW_HEIGHT;
   const [mode, setMode] = useState<WallEditMode>('wholePlan');
   const field = useLengthField(getWallLengthsMm(plan.corners)[wallIndex], {
     imperialUnit: 'ft',
@@ -67,7 +72,7 @@ export function WallForm({ plan, wallIndex, onSubmit, controls }: Props): ReactE
         </ThemedText>
       </View>
       <SurfaceCard style={styles.preview}>
-        <RoomPlanPreview plan={editedPlan} height={FORM_PREVIEW_HEIGHT} highlight={{ wallIndex }} />
+        <RoomPlanPreview plan={editedPlan} height={previewHeight} highlight={{ wallIndex }} />
         <ThemedText variant="label" isCentered>
           {`Floor area ${areaTexts.join(' → ')}`}
         </ThemedText>

@@ -71,7 +71,7 @@ function PlacedReadout({ tape, values }: { tape: Tape; values: MeasurementValues
     segmentCount === 1
       ? joinLabelParts('Length', alignmentLabel)
       : joinLabelParts(
-          `Total of ${segmentCount}`,
+          `Total of ${segmentCount} segments`,
           getRoundingNote(values, format) ??
             (alignmentLabel && `Last is ${alignmentLabel.toLowerCase()}`),
         );

@@ -37,7 +37,7 @@ export function UnsupportedToolSheet({ toolId, onClose }: Props): ReactElement {
       title="Not supported on this device"
       message={getExplanation(tool, hasAr, canCheckDepth)}
       actions={canCheckDepth ? [{ label: 'Check this phone', onPress: openDepthCheck }] : []}
-      cancelLabel="OK"
+      cancelLabel={canCheckDepth ? 'Not now' : 'OK'}
       onCancel={onClose}
     />
   );

@@ -20,6 +20,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
+import { useIsScreenShort } from '@/hooks/useIsScreenShort';
 import { usePalette } from '@/hooks/usePalette';
 import { CORNER_RADIUS, MOTION, SPACING_SCALE } from '@/theme/tokens';
 import { IconButton } from './IconButton';
@@ -47,6 +48,7 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const isCovered = useIsSheetCovered();
+  const gap = useIsScreenShort() ? SPACING_SCALE.md : SPACING_SCALE.lg;
   const topInset = insets.top + SPACING_SCALE.sm;
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
@@ -83,14 +85,17 @@ function SheetSurface({ title, onClose, closesOnGesture = true, children }: Prop
         maxDynamicContentSize={frame.height - topInset}
         keyboardBlurBehavior="restore"
         backdropComponent={renderBackdrop}
-        backgroundStyle={[styles.background, { backgroundColor: palette.page }]}
+        backgroundStyle={[
+          styles.background,
+          { backgroundColor: palette.page, borderColor: palette.border },
+        ]}
         handleComponent={SheetHandle}
       >
         <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
           <View
             ref={contentRef}
             collapsable={false}
-            style={[styles.content, { paddingBottom: insets.bottom + SPACING_SCALE.lg }]}
+            style={[styles.content, { gap, paddingBottom: insets.bottom + SPACING_SCALE.lg }]}
           >
             <View style={styles.header}>
               <ThemedText role="heading" variant="heading" style={styles.title}>
@@ -141,8 +146,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNER_RADIUS.xl,
     borderTopRightRadius: CORNER_RADIUS.xl,
     borderRadius: 0,
+    // In dark mode the backdrop alone does not set the sheet apart from the page.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
   },
-  content: { paddingHorizontal: SPACING_SCALE.lg, gap: SPACING_SCALE.lg },
+  content: { paddingHorizontal: SPACING_SCALE.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.md },
   title: { flex: 1 },
 });

@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 72, maxHeight: 140, textAlignVertical: 'top' },
+  multiline: { maxHeight: 140, textAlignVertical: 'top' },
 });

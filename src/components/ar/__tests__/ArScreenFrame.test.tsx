@@ -56,7 +56,7 @@ test('does not place points until a plane is found', async () => {
   expect(screen.getByRole('button', { name: 'Add point' })).toBeDisabled();
 });
 
-test('recovers from a start-up timeout with Try again', async () => {
+test('recovers from a start-up timeout with Retry', async () => {
   const app = await renderApp();
   app.services.ar.controls.condition.set('unresponsive');
   await pressButton(app, 'Tape');

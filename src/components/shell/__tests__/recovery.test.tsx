@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices, renderApp } from '@dev/testing/renderApp';
 import { pressButton } from '@dev/testing/userActions';
 
-test('starts after Try again when the first read of storage failed', async () => {
+test('starts after Retry when the first read of storage failed', async () => {
   const services = createTestServices();
   services.storageFaults.failingKind.set('read');
   const app = await renderApp(services);
