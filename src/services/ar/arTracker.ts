@@ -21,6 +21,8 @@ import type { ArSessionHandle, ArSessionListener } from './arService';
 import { getTrackingPhase, getTrackingProblem, type ArStatus } from './arStatus';
 
 const HIT_TEST_INTERVAL_MS = 66;
+// Every render compares each shift with each placed point.
+const MAX_SURFACE_SHIFT_COUNT = 100;
 const NO_TRACKING: TrackingState = { quality: 'unavailable', reason: 'none' };
 // A typical phone's focal length as a fraction of the viewport height, used until it is measured.
 const DEFAULT_FOCAL_RATIO = 0.78;
@@ -110,11 +112,9 @@ export class ArTracker implements ArSessionListener {
     this.planes = [...this.planes.filter(({ id }) => id !== plane.id), plane];
     this.hasFoundPlane = true;
     const hasShifted = previousPlane !== undefined && hasPlaneShifted(previousPlane, plane);
-    this.updateStatus(
-      hasShifted
-        ? { surfaceShifts: [...this.status.surfaceShifts, { timeMs: Date.now(), previousPlane }] }
-        : {},
-    );
+    if (!hasShifted) return this.updateStatus({});
+    const shifts = [...this.status.surfaceShifts, { timeMs: Date.now(), previousPlane }];
+    this.updateStatus({ surfaceShifts: shifts.slice(-MAX_SURFACE_SHIFT_COUNT) });
   }
 
   onPlaneRemove(planeId: string): void {

@@ -1,9 +1,10 @@
-import { getDistance } from '@/domain/geometry/vec3';
+import { getDistance, UP } from '@/domain/geometry/vec3';
 import { createControl } from '@dev/control';
 import { createArControls } from '@dev/simulation/arControls';
 import { LANDMARKS } from '@dev/simulation/landmarks';
 import { NOISE_PROFILES } from '@dev/simulation/noiseProfiles';
 import { startTracker } from '@dev/testing/trackerSession';
+import { ArTracker } from '../arTracker';
 
 test('places the point that was aimed at when the hit test of the press times out', async () => {
   jest.useFakeTimers();
@@ -21,4 +22,21 @@ test('places the point that was aimed at when the hit test of the press times ou
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(getDistance((await pendingPoint)!.position, aimedPoint.position)).toBeLessThan(0.03);
+});
+
+test('keeps only the latest 100 shifts of a plane that never settles', () => {
+  const tracker = new ArTracker({ width: 390, height: 844 });
+
+  for (let index = 0; index < 300; index++) {
+    const origin = { x: 0, y: index % 2, z: 0 };
+    tracker.onPlaneChange({
+      id: 'floor',
+      alignment: 'horizontal',
+      origin,
+      normal: UP,
+      boundary: [],
+    });
+  }
+
+  expect(tracker.getStatus().surfaceShifts).toHaveLength(100);
 });
