@@ -10,10 +10,14 @@ export async function readBackupBytes(storage: TestStorage): Promise<Uint8Array>
   return storage.fileStore.readBytes(backup.file.uri);
 }
 
-export async function createSampleBackup(): Promise<Uint8Array> {
+export async function createSampleStorage(): Promise<TestStorage> {
   const storage = createTestStorage();
   await storeSampleLibrary(storage);
-  return readBackupBytes(storage);
+  return storage;
+}
+
+export async function createSampleBackup(): Promise<Uint8Array> {
+  return readBackupBytes(await createSampleStorage());
 }
 
 /** Puts `bytes` where the file picker would, without a storage operation, and returns the URI. */

@@ -1,7 +1,7 @@
 /** What a user does in several tests. */
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { LANDMARKS, type Landmark } from '@dev/simulation/landmarks';
-import { advanceTime, type RenderedApp } from './renderApp';
+import { advanceTime, renderApp, type RenderedApp } from './renderApp';
 
 const AR_STARTUP_MS = 1000;
 const DWELL_MS = 900;
@@ -22,6 +22,20 @@ export async function openTab(
 /** Opens an AR tool from Tools home and waits until it has found a plane. */
 export async function openArTool(app: RenderedApp, title: string): Promise<void> {
   await pressButton(app, title);
+  await advanceTime(AR_STARTUP_MS);
+}
+
+/** Launches the app and opens Tape. */
+export async function openTape(): Promise<RenderedApp> {
+  const app = await renderApp();
+  await openArTool(app, 'Tape');
+  return app;
+}
+
+/** Restarts the AR session with a new origin, and waits until it has found a plane. */
+export async function resetOrigin({ services }: RenderedApp): Promise<void> {
+  const { originResetCount } = services.ar.controls;
+  await act(async () => originResetCount.set(originResetCount.get() + 1));
   await advanceTime(AR_STARTUP_MS);
 }
 

@@ -29,10 +29,10 @@ export function useStorePlans(): StorePlans & { retry: () => void } {
   useForegroundEffect(loadPlans);
   useReconnectionEffect(loadPlans);
 
-  function retry(): void {
+  function retryLoad(): void {
     setStorePlans(LOADING);
     loadPlans();
   }
 
-  return { ...storePlans, retry };
+  return { ...storePlans, retry: retryLoad };
 }

@@ -81,7 +81,7 @@ export function useLevel(mode: LevelMode): LevelTool {
   useEffect(() => tracker.setLocked(isLocked), [tracker, isLocked]);
   useLevelTick(tracker, mode);
 
-  function calibrate(): void {
+  function calibratePose(): void {
     const rawReading = tracker.measureRawReading();
     setLocked(false);
     if (!rawReading || !isPoseSupported(mode, rawReading)) return;
@@ -116,7 +116,7 @@ export function useLevel(mode: LevelMode): LevelTool {
     isLocked,
     zeroedPoses: describeCorrectedPoses(calibration.offsets),
     setLocked,
-    calibrate,
+    calibrate: calibratePose,
     resetOffsets,
     openSaveSheet,
   };

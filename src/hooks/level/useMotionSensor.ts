@@ -62,11 +62,11 @@ export function useMotionSensor({
     };
   }, [motion, isRunning, attemptIndex]);
 
-  function restart(): void {
+  function restartSensor(): void {
     setIsUnresponsive(false);
     setAttemptIndex((index) => index + 1);
   }
 
-  if (isAvailable === false) return { problem: 'missing', isRunning, restart };
-  return { problem: isUnresponsive ? 'unresponsive' : null, isRunning, restart };
+  if (isAvailable === false) return { problem: 'missing', isRunning, restart: restartSensor };
+  return { problem: isUnresponsive ? 'unresponsive' : null, isRunning, restart: restartSensor };
 }

@@ -53,7 +53,7 @@ export function useRoomWalk(
     else placement.appendPoint(point);
   }
 
-  function undo(): void {
+  function undoStep(): void {
     if (!currentProgress) return placement.undo();
     setProgress(walk.ceilingMm === null ? null : { stage, walk: { ...walk, ceilingMm: null } });
   }
@@ -62,7 +62,7 @@ export function useRoomWalk(
     walk,
     stage,
     submitPoint,
-    undo,
+    undo: undoStep,
     startClosing: () => setProgress({ stage: 'closing', walk }),
     closeWithoutMeasuring: () => closeRoom(null),
     setCeiling: (ceilingMm) => setProgress({ stage, walk: { ...walk, ceilingMm } }),

@@ -111,7 +111,7 @@ export function useSaveFlow({
     },
   );
 
-  async function submit(options: SaveOptions): Promise<void> {
+  async function submitDraft(options: SaveOptions): Promise<void> {
     setIsSaving(true);
     const { includesScreenshot, annotatedViewRef } = options;
     // The view closes with the sheet, so it is captured before the save.
@@ -123,7 +123,8 @@ export function useSaveFlow({
     void dispatch(addToPhotoLibrary(draftId, annotatedUri));
     setIsSaving(false);
     setHasSaveFailed(outcome === 'failed');
-    if (outcome === 'limitReached') openPaywall({ kind: 'saveLimit' }, () => void submit(options));
+    if (outcome === 'limitReached')
+      openPaywall({ kind: 'saveLimit' }, () => void submitDraft(options));
     if (outcome !== 'saved') return;
     haptics.play('success');
     dispatch(toastShown({ message: 'Measurement saved' }));
@@ -133,13 +134,13 @@ export function useSaveFlow({
     onSaved?.(draftId);
   }
 
-  function discard(): void {
+  function discardCurrentDraft(): void {
     void dispatch(discardDraft(draftId));
   }
 
   function closeSheet(): void {
     setIsOpen(false);
-    if (discardsOnClose) discard();
+    if (discardsOnClose) discardCurrentDraft();
   }
 
   return {
@@ -151,8 +152,8 @@ export function useSaveFlow({
     discardsOnClose,
     openSheet,
     closeSheet,
-    submit,
-    discard,
+    submit: submitDraft,
+    discard: discardCurrentDraft,
     changeDetails: (details) => void dispatch(updateDraft(draftId, { details })),
   };
 }

@@ -16,7 +16,7 @@ async function renderRuler(services = createTestServices()) {
 }
 
 // fireGestureHandler sends a whole gesture in one batch; a phone renders between its events.
-async function drag(testId: string, y: number, translationY: number) {
+async function dragVertically(testId: string, y: number, translationY: number) {
   for (const callbackName of ['onBegin', 'onUpdate', 'onFinalize']) {
     const { handlers } = getByGestureTestId(testId) as unknown as {
       handlers: Record<string, (event: object) => void>;
@@ -31,7 +31,7 @@ test.each([
 ])('dragging the %s marker down by 20 mm changes the reading', async (_name, y, expectedText) => {
   await renderRuler();
 
-  await drag('ruler-drag', y, 20 * POINTS_PER_MM);
+  await dragVertically('ruler-drag', y, 20 * POINTS_PER_MM);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('measures and saves with the camera denied', async () => {
 test('a span of zero cannot be saved', async () => {
   await renderRuler();
 
-  await drag('ruler-drag', BOTTOM_MARKER_Y, -1000);
+  await dragVertically('ruler-drag', BOTTOM_MARKER_Y, -1000);
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -102,7 +102,7 @@ describe('calibration', () => {
   async function renderCalibratedRuler() {
     const app = await renderRuler();
     await pressButton(app, 'Calibrate');
-    await drag('card-drag', 0, 428 - 85.6 * POINTS_PER_MM);
+    await dragVertically('card-drag', 0, 428 - 85.6 * POINTS_PER_MM);
     await pressButton(app, 'Done');
     return app;
   }
@@ -118,7 +118,7 @@ describe('calibration', () => {
     firstLaunch.services.display.metrics.set(DISPLAY_PRESETS.zoomedIPhone);
     await pressButton(await restartApp(firstLaunch), 'Ruler');
 
-    await drag('ruler-drag', BOTTOM_MARKER_Y, 100);
+    await dragVertically('ruler-drag', BOTTOM_MARKER_Y, 100);
 
     expect(screen.getByText('7.5 cm')).toBeOnTheScreen();
   });

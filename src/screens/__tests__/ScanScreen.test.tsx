@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createShellSurfaces } from '@dev/simulation/roomGeometry';
 import { readStoredMeasurements } from '@dev/testing/records';
 import { advanceTime, changeAppState } from '@dev/testing/renderApp';
 import { parseCorners } from '@dev/testing/sampleRooms';
 import { renderProApp, sweepRoom } from '@dev/testing/scanActions';
-import { openArTool, pressButton, submitSaveSheet } from '@dev/testing/userActions';
+import { openArTool, pressButton, resetOrigin, submitSaveSheet } from '@dev/testing/userActions';
 
 // A small, empty room keeps the simulation quick. The phone stands at its centre.
 const CORNERS = parseCorners('0,0 2.4,0 2.4,2 0,2');
@@ -38,11 +38,6 @@ async function scanFirstWall(title = '3D scanner') {
 async function finishWithGaps(app) {
   await pressButton(app, 'Finish');
   await pressButton(app, 'Finish anyway');
-}
-
-async function resetOrigin({ services }) {
-  await act(async () => services.ar.controls.originResetCount.set(1));
-  await advanceTime(1000);
 }
 
 test('3D room saves the scanned room as a plan with its model file', async () => {

@@ -7,7 +7,7 @@ import {
   addPointsAt,
   aimAt,
   measureDesk,
-  openArTool,
+  openTape,
   pressButton,
   submitSaveSheet,
 } from '@dev/testing/userActions';
@@ -16,12 +16,6 @@ const NEAR_DESK_CORNER = createLandmark([1.99, 0.74, 0.64], [1.5, 1.6]);
 
 function createFloorLandmark(x, z) {
   return createLandmark([x, 0, z], [1.5, 2.6]);
-}
-
-async function openTape() {
-  const app = await renderApp();
-  await openArTool(app, 'Tape');
-  return app;
 }
 
 async function renderMeasuredDesk() {
@@ -171,8 +165,7 @@ test('offers the measurement on Tools home after Keep for later', async () => {
 });
 
 test('does not bring back points that were cleared while a hit test was pending', async () => {
-  const app = await renderApp();
-  await openArTool(app, 'Tape');
+  const app = await openTape();
   await addPointsAt(app, [LANDMARKS.deskFrontLeft]);
   await aimAt(app, LANDMARKS.deskFrontRight);
   const buttons = ['Add point', 'Clear'].map((name) => screen.getByRole('button', { name }));

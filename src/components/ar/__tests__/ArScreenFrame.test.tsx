@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createLandmark, LANDMARKS } from '@dev/simulation/landmarks';
 import { readStoredMeasurements } from '@dev/testing/records';
 import { advanceTime, changeAppState, createTestServices, renderApp } from '@dev/testing/renderApp';
@@ -6,8 +6,9 @@ import {
   addPointsAt,
   aimAt,
   measureDesk,
-  openArTool,
+  openTape,
   pressButton,
+  resetOrigin,
   submitSaveSheet,
 } from '@dev/testing/userActions';
 
@@ -20,20 +21,9 @@ const SHALLOW_DESK_LANDMARKS = [
   createLandmark([1.9, 0.74, 0.3], [1.5, 3.9]),
 ];
 
-async function openTape() {
-  const app = await renderApp();
-  await openArTool(app, 'Tape');
-  return app;
-}
-
 async function setTrackingCondition({ services }, condition) {
   services.ar.controls.condition.set(condition);
   await advanceTime(200);
-}
-
-async function resetOrigin({ services }) {
-  act(() => services.ar.controls.originResetCount.set(1));
-  await advanceTime(1000);
 }
 
 test('explains the camera before the system asks for it', async () => {

@@ -11,7 +11,7 @@ import { computeGravity } from '@dev/simulation/accelerometer';
 const TABLE = [0, -0.02094242, -0.999780683];
 const PORTRAIT = [0, -1, 0];
 
-function read(samples: number[][], offsets: Partial<LevelOffsets> = {}, options = {}) {
+function readSamples(samples: number[][], offsets: Partial<LevelOffsets> = {}, options = {}) {
   const vectors = samples.map(([x, y, z]) => ({ x, y, z }));
   return computeLevelReading(vectors, { ...ZERO_OFFSETS, ...offsets }, options) as LevelReading;
 }
@@ -50,7 +50,7 @@ describe('lying flat', () => {
     ],
     ['face down', [0, 0, 1], 0, 0, ['0.0°', '0.0°', '0.0°'], true],
   ])('reads %s', (_name, sample, pitchOffsetDeg, angleDeg, expectedTexts, isLevel) => {
-    const reading = read([sample], { pitchDeg: pitchOffsetDeg });
+    const reading = readSamples([sample], { pitchDeg: pitchOffsetDeg });
 
     expect(reading).toMatchObject({ pose: 'flat', angleDeg: expect.closeTo(angleDeg, 4), isLevel });
     const angles = reading.pose === 'flat' ? [reading.pitchDeg, reading.rollDeg] : [];
@@ -60,13 +60,13 @@ describe('lying flat', () => {
   test('removes the bias before the offsets', () => {
     const bias = { ...ZERO_OFFSETS, pitchDeg: 0.5 };
 
-    expect(read([TABLE], { pitchDeg: 0.2 }, { bias }).angleDeg).toBeCloseTo(0.5);
+    expect(readSamples([TABLE], { pitchDeg: 0.2 }, { bias }).angleDeg).toBeCloseTo(0.5);
   });
 
   test('ignores the face-up bias when the phone is face down', () => {
     const bias = { ...ZERO_OFFSETS, pitchDeg: 1.5 };
 
-    expect(read([[0, 0, 1]], {}, { bias }).angleDeg).toBe(0);
+    expect(readSamples([[0, 0, 1]], {}, { bias }).angleDeg).toBe(0);
   });
 });
 
@@ -125,7 +125,7 @@ describe('upright', () => {
       false,
     ],
   ])('%s', (_name, samples, offsets, edgeIndex, angleDeg, expectedText, isLevel) => {
-    const reading = read(samples, offsets);
+    const reading = readSamples(samples, offsets);
 
     expect(reading).toEqual({
       pose: 'upright',
@@ -163,7 +163,7 @@ test.each([
   ['upright', 41, 'upright'],
   ['upright', 39, 'flat'],
 ])('after the pose %s, an inclination of %d° is %s', (previousPose, angleDeg, expectedPose) => {
-  expect(read([tiltFromFlat(angleDeg)], {}, { previousPose }).pose).toBe(expectedPose);
+  expect(readSamples([tiltFromFlat(angleDeg)], {}, { previousPose }).pose).toBe(expectedPose);
 });
 
 test.each([
@@ -172,17 +172,17 @@ test.each([
   ['a non-finite vector', [[NaN, Infinity, -1]]],
   ['vectors that cancel', [PORTRAIT, [0, 1, 0]]],
 ])('gives no reading for %s', (_name, samples) => {
-  expect(read(samples)).toEqual({ error: 'no_reading' });
+  expect(readSamples(samples)).toEqual({ error: 'no_reading' });
 });
 
 test('discards an invalid sample among valid ones', () => {
-  expect(read([TABLE, [NaN, 0, 0], [0, 0, 0]]).angleDeg).toBeCloseTo(1.2);
+  expect(readSamples([TABLE, [NaN, 0, 0], [0, 0, 0]]).angleDeg).toBeCloseTo(1.2);
 });
 
 test('is level exactly when the displayed magnitude is at most 0.5°', () => {
   fc.assert(
     fc.property(fc.double({ min: -1, max: 1, noNaN: true }), (pitchDeg) => {
-      const { angleDeg, isLevel } = read([tiltFromFlat(pitchDeg)]);
+      const { angleDeg, isLevel } = readSamples([tiltFromFlat(pitchDeg)]);
 
       expect(isLevel).toBe(parseFloat(formatAngleDeg(angleDeg)) <= 0.5);
     }),

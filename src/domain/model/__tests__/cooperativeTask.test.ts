@@ -3,7 +3,7 @@ import { createCooperativeTask } from '@/domain/model/cooperativeTask';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function spendTime(durationMs) {
+function blockThread(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
 }
 
@@ -18,7 +18,7 @@ test('visits every index once', async () => {
 });
 
 test('waits for a timer after a slow chunk', async () => {
-  const processChunk = jest.fn(() => spendTime(20));
+  const processChunk = jest.fn(() => blockThread(20));
   void createCooperativeTask().runChunks(2, processChunk, 1);
   await Promise.resolve();
   expect([processChunk.mock.calls.length, jest.getTimerCount()]).toEqual([1, 1]);
@@ -27,7 +27,7 @@ test('waits for a timer after a slow chunk', async () => {
 test('maps the progress of a stage into the whole task', async () => {
   const onProgress = jest.fn();
   const stage = createCooperativeTask({ onProgress }).getStage(0.5, 1);
-  void stage.runChunks(2, () => spendTime(20), 1);
+  void stage.runChunks(2, () => blockThread(20), 1);
   await jest.runAllTimersAsync();
   expect(onProgress.mock.calls).toEqual([[0.75], [1]]);
 });

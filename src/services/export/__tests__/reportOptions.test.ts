@@ -3,8 +3,9 @@ import { createExportItem } from '@/domain/export/exportItem';
 import type { Measurement } from '@/domain/measurement/measurement';
 import type { UnitSystem } from '@/domain/units/units';
 import type { PdfPage } from '@/services/exportServices';
+import { createSampleStorage } from '@dev/testing/backupFiles';
 import { buildMeasurement, buildProject } from '@dev/testing/records';
-import { SAMPLE_MEASUREMENTS, storeSampleLibrary } from '@dev/testing/sampleLibrary';
+import { SAMPLE_MEASUREMENTS } from '@dev/testing/sampleLibrary';
 import { createTestStorage } from '@dev/testing/storageHarness';
 import { writeExportFile } from '../exportFiles';
 import { createPdfOption } from '../reportOptions';
@@ -27,12 +28,6 @@ async function printPage(
     signal: new AbortController().signal,
   });
   return renderPdf.mock.calls[0][0];
-}
-
-async function createSampleStorage() {
-  const storage = createTestStorage();
-  await storeSampleLibrary(storage);
-  return storage;
 }
 
 describe('the PDF summary', () => {

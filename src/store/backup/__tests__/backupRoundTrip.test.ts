@@ -5,24 +5,18 @@ import { scheduleMeasurementDeletion } from '@/store/library/measurementDeletion
 import { settingsChanged } from '@/store/settingsSlice';
 import {
   createSampleBackup,
+  createSampleStorage,
   readBackupBytes,
   restoreBytes,
   stageBackupFile,
 } from '@dev/testing/backupFiles';
 import { buildMeasurement, buildMeasurements, storeRecords } from '@dev/testing/records';
-import { storeSampleLibrary } from '@dev/testing/sampleLibrary';
 import { createTestStorage, launchStore, readLibrarySnapshot } from '@dev/testing/storageHarness';
 import { createBackup } from '../createBackup';
 import { restoreBackup } from '../restoreBackup';
 
 const DESK_KEY = 'truespan/measurement/desk';
 const DESK_SCREENSHOT_PATH = 'documents/screenshots/desk.jpg';
-
-async function createSampleStorage() {
-  const storage = createTestStorage();
-  await storeSampleLibrary(storage);
-  return storage;
-}
 
 async function restoreOnEmptyInstall(bytes: Uint8Array) {
   const storage = createTestStorage();
