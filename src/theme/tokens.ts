@@ -15,11 +15,11 @@ export const TEXT_STYLES = {
     letterSpacing: -1.5,
     fontVariant: ['tabular-nums'],
   },
+  // Tighter letter spacing would make 1 9/16″ read as 19/16″.
   reading: {
     fontSize: 34,
     lineHeight: 42,
     fontWeight: '800',
-    letterSpacing: -0.5,
     fontVariant: ['tabular-nums'],
   },
   largeTitle: { fontSize: 34, lineHeight: 42, fontWeight: '800', letterSpacing: -0.5 },
