@@ -45,7 +45,7 @@ export function UnsavedDraftCard({ draft }: { draft: MeasurementDraft }): ReactE
       {isConfirmingDiscard && (
         <ConfirmationSheet
           title="Discard this measurement?"
-          message={`${tool.title} · ${valueText} has not been saved, and cannot be brought back.`}
+          message={`Your ${tool.title} measurement of ${valueText} has not been saved. Discarding cannot be undone.`}
           actions={[{ label: 'Discard', variant: 'destructive', onPress: saveFlow.discard }]}
           cancelLabel="Keep it"
           onCancel={() => setIsConfirmingDiscard(false)}
