@@ -22,7 +22,7 @@ import { createMeshRecorder, type MeshRecorder } from './simulation/meshRecorder
 import { FRAME_INTERVAL_MS, SimulatedSession } from './simulation/simulatedSession';
 import { getFocalLength } from './simulation/viewpoint';
 
-export type RoomViewHandle = { draw(pose: CameraPose): void; captureJpeg(): Promise<Uint8Array> };
+type RoomViewHandle = { draw(pose: CameraPose): void; captureJpeg(): Promise<Uint8Array> };
 export type RoomViewProps = { ref: Ref<RoomViewHandle>; controls: ArControls };
 
 export type FakeArService = ArService & { controls: ArControls };

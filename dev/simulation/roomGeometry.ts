@@ -35,7 +35,7 @@ export type BoxBounds = { x: [number, number]; y: [number, number]; z: [number, 
 // Lets a ray that is aimed exactly at an edge hit the surface.
 const EDGE_TOLERANCE_M = 0.0005;
 
-export function createSurface(
+function createSurface(
   id: string,
   boundary: Vec3[],
   normal: Vec3,

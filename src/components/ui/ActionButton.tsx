@@ -18,7 +18,7 @@ const VARIANT_COLORS = {
   plainDestructive: { background: null, foreground: 'danger' },
 } satisfies Record<string, { background: ColorRole | null; foreground: ColorRole }>;
 
-export type ActionVariant = keyof typeof VARIANT_COLORS;
+type ActionVariant = keyof typeof VARIANT_COLORS;
 
 type Props = {
   label: string;

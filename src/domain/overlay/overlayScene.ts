@@ -14,7 +14,7 @@ export type SceneSegment = Omit<ScreenOverlay['segments'][number], 'start' | 'en
   start: Vec3;
   end: Vec3;
 };
-export type ScenePolygon = Omit<ScreenOverlay['polygons'][number], 'corners'> & { corners: Vec3[] };
+type ScenePolygon = Omit<ScreenOverlay['polygons'][number], 'corners'> & { corners: Vec3[] };
 
 export type SceneReticle = {
   position: Vec3;

@@ -1,7 +1,7 @@
 /** Unit systems and exact conversion factors. */
 
 export type UnitSystem = 'metric' | 'imperial';
-export type Precision = 0 | 1 | 2 | 3;
+type Precision = 0 | 1 | 2 | 3;
 export type UnitFormat = { unit: UnitSystem; precision: Precision };
 
 export const MM_PER_CM = 10;

@@ -13,7 +13,7 @@ import { settingsChanged } from '@/store/settingsSlice';
 const STARTUP_TIMEOUT_MS = 20_000;
 
 /** Why the camera cannot run. */
-export type ArBlocker = 'unsupported' | 'checking' | 'undetermined' | 'denied' | 'timeout';
+type ArBlocker = 'unsupported' | 'checking' | 'undetermined' | 'denied' | 'timeout';
 
 export type ArSession = {
   tracker: ArTracker;
