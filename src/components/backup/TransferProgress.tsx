@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/ActionButton';
 import { DisplayWakeLock } from '@/components/ui/DisplayWakeLock';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SurfaceCard } from '@/components/ui/SurfaceCard';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { usePalette } from '@/hooks/usePalette';
-import { CORNER_RADIUS, SPACING_SCALE } from '@/theme/tokens';
+import { SPACING_SCALE } from '@/theme/tokens';
 
 type Props = { label: string; fraction: number; onCancel: () => void };
 
@@ -30,9 +31,7 @@ export function TransferProgress({ label, fraction, onCancel }: Props): ReactEle
           </ThemedText>
           <ThemedText variant="value" color="accent">{`${percent}%`}</ThemedText>
         </View>
-        <View style={[styles.track, { backgroundColor: palette.fill }]}>
-          <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.accent }]} />
-        </View>
+        <ProgressBar fraction={fraction} color={palette.accent} />
         <ThemedText variant="caption" color="textMuted">
           Keep Truespan open until this finishes.
         </ThemedText>
@@ -46,6 +45,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING_SCALE.md },
   header: { flexDirection: 'row', gap: SPACING_SCALE.md },
   label: { flex: 1 },
-  track: { height: SPACING_SCALE.sm, borderRadius: CORNER_RADIUS.full, overflow: 'hidden' },
-  bar: { height: '100%', borderRadius: CORNER_RADIUS.full },
 });

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableScale } from '@/components/ui/PressableScale';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { FREE_MEASUREMENT_LIMIT } from '@/config/limits';
 import { useAppSelector } from '@/hooks/storeHooks';
@@ -42,9 +43,7 @@ export function FreeSaveUsage(): ReactElement | null {
         <ThemedText variant="caption" color="textMuted">
           {describeUsage(savedCount)}
         </ThemedText>
-        <View style={[styles.track, { backgroundColor: palette.fill }]}>
-          <View style={{ flex: usedFraction, backgroundColor: barColor }} />
-        </View>
+        <ProgressBar fraction={usedFraction} color={barColor} height={6} />
       </View>
       <ThemedText variant="label" color="accent">
         Get PRO
@@ -64,5 +63,4 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS.md,
   },
   meter: { flex: 1, gap: SPACING_SCALE.xs },
-  track: { height: 6, flexDirection: 'row', borderRadius: CORNER_RADIUS.full, overflow: 'hidden' },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { usePalette } from '@/hooks/usePalette';
 import { FIXED_COLORS } from '@/theme/palettes';
-import { CORNER_RADIUS, MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
+import { MAX_FONT_SCALE, SPACING_SCALE } from '@/theme/tokens';
 
 type Props = { label: string; fraction: number; isPrimary?: boolean };
 
@@ -11,7 +12,6 @@ type Props = { label: string; fraction: number; isPrimary?: boolean };
 export function ProgressMeter({ label, fraction, isPrimary = false }: Props): ReactElement {
   const palette = usePalette();
   const percent = Math.round(fraction * 100);
-  const backgroundColor = isPrimary ? FIXED_COLORS.tape : palette.text;
   return (
     <View
       accessible
@@ -35,9 +35,11 @@ export function ProgressMeter({ label, fraction, isPrimary = false }: Props): Re
           maxFontSizeMultiplier={MAX_FONT_SCALE.display}
         >{`${percent}%`}</ThemedText>
       </View>
-      <View style={[styles.track, { height: isPrimary ? 8 : 4, backgroundColor: palette.fill }]}>
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
-      </View>
+      <ProgressBar
+        fraction={fraction}
+        color={isPrimary ? FIXED_COLORS.tape : palette.text}
+        height={isPrimary ? 8 : 4}
+      />
     </View>
   );
 }
@@ -50,6 +52,4 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },
-  track: { borderRadius: CORNER_RADIUS.full, overflow: 'hidden' },
-  bar: { height: '100%', borderRadius: CORNER_RADIUS.full },
 });
