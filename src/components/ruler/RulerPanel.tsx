@@ -16,7 +16,7 @@ import { SPACING_SCALE } from '@/theme/tokens';
 import { FineStepper } from './FineStepper';
 
 // The longest reading, such as "3 15/16″", is about this many font sizes wide.
-const READING_WIDTH_EMS = 5;
+const READING_WIDTH_EMS = 5.5;
 const MAX_READING_FONT_SIZE = 56;
 
 type Props = {
