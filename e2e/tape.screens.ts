@@ -58,3 +58,18 @@ test('Tape when the camera does not start', async ({ preview }) => {
   await preview.page.getByText('The camera did not start').waitFor({ timeout: 60_000 });
   await preview.capture('tape-timeout');
 });
+
+test('Tape after time in the background', async ({ preview }) => {
+  await preview.launch();
+  await preview.openArTool('Tape');
+  await preview.addPointsAt([LANDMARKS.deskFrontLeft]);
+  for (const visibilityState of ['hidden', 'visible']) {
+    await preview.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+  await preview.addPointsAt([LANDMARKS.deskFrontRight]);
+  await preview.expectText('The camera was paused');
+  await preview.capture('tape-camera-paused');
+});
