@@ -2,11 +2,11 @@
 import { getSignedPlaneDistance, intersectRayWithPlane, type Plane } from '@/domain/geometry/plane';
 import { toRadians } from '@/domain/geometry/scalar';
 import {
+  addScaledVector,
   addVectors,
   getCrossProduct,
   getDistance,
   getDotProduct,
-  getMagnitude,
   normalizeVector,
   scaleVector,
   subtractVectors,
@@ -53,9 +53,17 @@ function intersectThreePlanes(a: Plane, b: Plane, c: Plane): Vec3 | null {
 
 /** The closest point to `position` on the line where `a` and `b` meet. */
 function projectOntoIntersection(position: Vec3, a: Plane, b: Plane): Vec3 | null {
-  const direction = getCrossProduct(a.normal, b.normal);
-  if (getMagnitude(direction) < MIN_PLANE_ANGLE_SINE) return null;
-  return intersectThreePlanes(a, b, { origin: position, normal: normalizeVector(direction) });
+  const cosine = getDotProduct(a.normal, b.normal);
+  const squaredSine = 1 - cosine * cosine;
+  if (squaredSine < MIN_PLANE_ANGLE_SINE ** 2) return null;
+  const distanceA = getSignedPlaneDistance(position, a);
+  const distanceB = getSignedPlaneDistance(position, b);
+  const alongA = addScaledVector(
+    position,
+    a.normal,
+    (cosine * distanceB - distanceA) / squaredSine,
+  );
+  return addScaledVector(alongA, b.normal, (cosine * distanceA - distanceB) / squaredSine);
 }
 
 function isBoundaryCorner(boundary: Vec3[], index: number): boolean {
@@ -87,7 +95,10 @@ function listCandidates(position: Vec3, { planes, placedPositions }: SnapSources
   );
   nearPlanes.forEach((first, firstIndex) => {
     nearPlanes.slice(firstIndex + 1).forEach((second, secondIndex, laterPlanes) => {
-      addCandidate(projectOntoIntersection(position, first, second), 'intersectionEdge');
+      const edgePosition = projectOntoIntersection(position, first, second);
+      // A corner lies on the edge, so it is never nearer than the edge.
+      if (!edgePosition || getDistance(position, edgePosition) > SNAP_RADIUS_M) return;
+      addCandidate(edgePosition, 'intersectionEdge');
       for (const third of laterPlanes.slice(secondIndex + 1))
         addCandidate(intersectThreePlanes(first, second, third), 'intersectionCorner');
     });

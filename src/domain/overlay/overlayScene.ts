@@ -33,25 +33,27 @@ export type OverlayScene = {
 };
 
 const RETICLE_RADIUS = 34;
-const RETICLE_VERTEX_COUNT = 32;
+const RETICLE_VERTEX_COUNT = 24;
 
 function intersectNearPlane(start: Vec3, end: Vec3): Vec3 {
   return interpolateVectors(start, end, (NEAR_PLANE_M - start.z) / (end.z - start.z));
 }
 
+/** `projectedPoints` holds the positions that are already projected, since segments share their ends. */
 function projectSegment(
   { start, end, style, label }: SceneSegment,
   camera: ArCamera,
+  projectedPoints: Map<Vec3, ScreenPoint | null>,
 ): ScreenOverlay['segments'][number] | null {
-  const a = toCameraSpace(start, camera);
-  const b = toCameraSpace(end, camera);
-  if (a.z < NEAR_PLANE_M && b.z < NEAR_PLANE_M) return null;
-  return {
-    start: toScreenPoint(a.z < NEAR_PLANE_M ? intersectNearPlane(a, b) : a, camera),
-    end: toScreenPoint(b.z < NEAR_PLANE_M ? intersectNearPlane(a, b) : b, camera),
-    style,
-    label,
-  };
+  const screenStart = projectedPoints.get(start) ?? projectPoint(start, camera);
+  const screenEnd = projectedPoints.get(end) ?? projectPoint(end, camera);
+  if (screenStart && screenEnd) return { start: screenStart, end: screenEnd, style, label };
+  if (!screenStart && !screenEnd) return null;
+  const nearPoint = toScreenPoint(
+    intersectNearPlane(toCameraSpace(start, camera), toCameraSpace(end, camera)),
+    camera,
+  );
+  return { start: screenStart ?? nearPoint, end: screenEnd ?? nearPoint, style, label };
 }
 
 /** Clips the closed outline against the near plane (Sutherland–Hodgman), then projects it. */
@@ -69,13 +71,13 @@ function projectOutline(corners: Vec3[], camera: ArCamera): ScreenPoint[] {
 }
 
 export function projectScene(scene: OverlayScene, camera: ArCamera): ScreenOverlay {
+  const projectedPoints = new Map<Vec3, ScreenPoint | null>();
+  for (const point of scene.points) projectedPoints.set(point, projectPoint(point, camera));
   return {
     ...camera.viewport,
-    points: scene.points
-      .map((point) => projectPoint(point, camera))
-      .filter((point) => point !== null),
+    points: [...projectedPoints.values()].filter((point) => point !== null),
     segments: scene.segments
-      .map((segment) => projectSegment(segment, camera))
+      .map((segment) => projectSegment(segment, camera, projectedPoints))
       .filter((segment) => segment !== null),
     polygons: scene.polygons
       .map((polygon) => ({ ...polygon, corners: projectOutline(polygon.corners, camera) }))

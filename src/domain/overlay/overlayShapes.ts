@@ -7,7 +7,7 @@ import { layOutLabels, type LabelRequest } from './labelLayout';
 import {
   clipSegment,
   createCirclePath,
-  createLinePath,
+  createSegmentPath,
   createPolygonPath,
   isInsideRect,
 } from './screenGeometry';
@@ -71,6 +71,7 @@ function getLabelText(quantity: Quantity, format: UnitFormat): string {
 
 /** A stroke over a darker, wider copy of itself, which keeps it visible on a white wall. */
 export function createHaloedStroke(d: string, paint: Omit<PathShape, 'd' | 'fill'>): PathShape[] {
+  if (d === '') return [];
   return [
     { ...paint, d, fill: 'none', stroke: overlayHalo, strokeWidth: paint.strokeWidth + HALO_WIDTH },
     { ...paint, d, fill: 'none' },
@@ -82,7 +83,7 @@ function buildPaths({ width, height, points, segments, polygons }: ScreenOverlay
   const lines = { guide: '', placed: '', live: '' };
   for (const { start, end, style } of segments) {
     const visiblePart = clipSegment(start, end, viewport);
-    if (visiblePart) lines[style] += createLinePath(visiblePart);
+    if (visiblePart) lines[style] += createSegmentPath(visiblePart[0], visiblePart[1]);
   }
   const dots = points
     .filter((point) => isInsideRect(point, viewport))

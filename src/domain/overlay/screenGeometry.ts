@@ -27,6 +27,21 @@ export function interpolatePoints(
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
+/** The fractions of the way from `start` to `end` between which one coordinate is within a span. */
+function getCrossingRange(
+  start: number,
+  end: number,
+  spanStart: number,
+  spanLength: number,
+): { entry: number; exit: number } {
+  const offset = start - spanStart;
+  if (start === end)
+    return offset >= 0 && offset <= spanLength ? { entry: 0, exit: 1 } : { entry: 1, exit: 0 };
+  const first = -offset / (end - start);
+  const second = (spanLength - offset) / (end - start);
+  return first < second ? { entry: first, exit: second } : { entry: second, exit: first };
+}
+
 /** The part of a segment inside `rect` (Liang–Barsky), or null. */
 export function clipSegment(
   start: ScreenPoint,
@@ -34,21 +49,10 @@ export function clipSegment(
   rect: ScreenRect,
 ): [ScreenPoint, ScreenPoint] | null {
   if (isInsideRect(start, rect) && isInsideRect(end, rect)) return [start, end];
-  let entry = 0;
-  let exit = 1;
-  for (const [axis, size] of [
-    ['x', rect.width],
-    ['y', rect.height],
-  ] as const) {
-    const delta = end[axis] - start[axis];
-    const toMinimum = rect[axis] - start[axis];
-    if (delta === 0) {
-      if (toMinimum > 0 || toMinimum + size < 0) return null;
-      continue;
-    }
-    entry = Math.max(entry, Math.min(toMinimum / delta, (toMinimum + size) / delta));
-    exit = Math.min(exit, Math.max(toMinimum / delta, (toMinimum + size) / delta));
-  }
+  const xRange = getCrossingRange(start.x, end.x, rect.x, rect.width);
+  const yRange = getCrossingRange(start.y, end.y, rect.y, rect.height);
+  const entry = Math.max(0, xRange.entry, yRange.entry);
+  const exit = Math.min(1, xRange.exit, yRange.exit);
   return entry <= exit
     ? [interpolatePoints(start, end, entry), interpolatePoints(start, end, exit)]
     : null;
@@ -60,6 +64,10 @@ function formatPoint({ x, y }: ScreenPoint): string {
 
 export function createLinePath(points: ScreenPoint[]): string {
   return `M${points.map(formatPoint).join('L')}`;
+}
+
+export function createSegmentPath(start: ScreenPoint, end: ScreenPoint): string {
+  return `M${formatPoint(start)}L${formatPoint(end)}`;
 }
 
 export function createPolygonPath(corners: ScreenPoint[]): string {

@@ -24,12 +24,19 @@ const AREA_UNITS = {
   },
 };
 
+// Dividing straight to the displayed decimals is much faster than dividing to 20 and then rounding.
+const roundingConstructors: (typeof BigNumber | undefined)[] = [];
+
 function roundQuotient(
   dividend: number,
   divisor: BigNumber.Value,
   decimalCount: number,
 ): BigNumber {
-  return new BigNumber(dividend).div(divisor).decimalPlaces(decimalCount, BigNumber.ROUND_HALF_UP);
+  const RoundingNumber = (roundingConstructors[decimalCount] ??= BigNumber.clone({
+    DECIMAL_PLACES: decimalCount,
+    ROUNDING_MODE: BigNumber.ROUND_HALF_UP,
+  }));
+  return new RoundingNumber(dividend).div(divisor);
 }
 
 /** Fixed-point text that never reads "-0.0". */
