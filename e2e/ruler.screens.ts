@@ -12,6 +12,10 @@ test('Ruler', async ({ preview }) => {
   await preview.press('in/ft', 'radio');
   await dragSlider(preview, 'Top marker', 60);
   await preview.capture('ruler-calibrated-imperial');
+  await preview.press('Back');
+  await preview.press('Settings', 'tab');
+  await preview.press('Reset ruler calibration');
+  await preview.capture('ruler-reset');
 });
 
 test('Ruler without a usable screen size', async ({ preview }) => {

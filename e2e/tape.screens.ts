@@ -73,3 +73,13 @@ test('Tape after time in the background', async ({ preview }) => {
   await preview.expectText('The camera was paused');
   await preview.capture('tape-camera-paused');
 });
+
+test('Save when the screenshot fails', async ({ preview }) => {
+  await preview.launch(({ ar }) => ar.controls.rejectsScreenshots.set(true));
+  await preview.openArTool('Tape');
+  await preview.addPointsAt([LANDMARKS.deskFrontLeft, LANDMARKS.deskFrontRight]);
+  await preview.aimAt(LANDMARKS.deskCenter);
+  await preview.capture('tape-measured');
+  await preview.press('Save');
+  await preview.capture('save-sheet-no-screenshot');
+});
