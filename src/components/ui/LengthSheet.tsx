@@ -1,10 +1,9 @@
 /** A sheet that asks for one length. Unmount it in `onSubmit` and in `onClose`. */
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useLengthField, type LengthFieldOptions } from '@/hooks/length/useLengthField';
 import { ActionButton } from './ActionButton';
-import { ConfirmationSheet } from './ConfirmationSheet';
+import { EditSheet } from './EditSheet';
 import { LengthField } from './LengthField';
-import { ModalSheet } from './ModalSheet';
 
 type FormProps = LengthFieldOptions & {
   label: string;
@@ -45,26 +44,13 @@ function LengthForm({
 type Props = FormProps & { title: string; onClose: () => void };
 
 export function LengthSheet({ title, onClose, ...formProps }: Props): ReactElement {
-  const [isEdited, setIsEdited] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   return (
-    <>
-      <ModalSheet
-        title={title}
-        closesOnGesture={!isEdited}
-        onClose={isEdited ? () => setIsConfirmingClose(true) : onClose}
-      >
-        <LengthForm {...formProps} onEditedChange={setIsEdited} />
-      </ModalSheet>
-      {isConfirmingClose && (
-        <ConfirmationSheet
-          title="Discard this length?"
-          message="The length you typed will not be used."
-          actions={[{ label: 'Discard', variant: 'destructive', onPress: onClose }]}
-          cancelLabel="Keep editing"
-          onCancel={() => setIsConfirmingClose(false)}
-        />
+    <EditSheet
+      title={title}
+      onClose={onClose}
+      renderForm={({ reportChanges }) => (
+        <LengthForm {...formProps} onEditedChange={reportChanges} />
       )}
-    </>
+    />
   );
 }

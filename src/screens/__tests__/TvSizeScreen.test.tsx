@@ -104,7 +104,7 @@ describe('a typed length', () => {
 
     await pressButton(app, 'Close');
 
-    expect(screen.getByText('Discard this length?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('is not dropped without a question when the tool closes', async () => {
